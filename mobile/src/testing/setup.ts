@@ -1,0 +1,35 @@
+import '@/locales/i18n';
+
+import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { queryClient } from '@/services/query-client';
+import { configureSession, endSession } from '@/services/session';
+
+import { createTokenStorage } from './adapters';
+import { API_URL, apiServer } from './api-server';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Query updates arrive on a timer, outside any act() call of the test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+const defaultOptions = queryClient.getDefaultOptions();
+queryClient.setDefaultOptions({
+  queries: { ...defaultOptions.queries, retry: false },
+  // A pending garbage collection timer would keep Jest from exiting.
+  mutations: { ...defaultOptions.mutations, gcTime: Infinity },
+});
+
+beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
+
+beforeEach(() => configureSession(API_URL, createTokenStorage()));
+
+afterEach(async () => {
+  cleanup();
+  await endSession();
+  onlineManager.setOnline(true);
+  apiServer.resetHandlers();
+});
+
+afterAll(() => apiServer.close());
