@@ -1,0 +1,20 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+
+from staycall.account_management.serializers import CurrentUserSerializer, ProfileSerializer
+from staycall.account_management.services.profile import update_profile
+from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.core.serializers import validate_input
+
+
+class CurrentUserView(AuthenticatedView):
+    @extend_schema(operation_id="get_current_user", responses=CurrentUserSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        return Response(CurrentUserSerializer(request.user).data)
+
+    @extend_schema(
+        operation_id="update_profile", request=ProfileSerializer, responses=CurrentUserSerializer
+    )
+    def patch(self, request: AuthenticatedRequest) -> Response:
+        user = update_profile(user=request.user, **validate_input(ProfileSerializer, request.data))
+        return Response(CurrentUserSerializer(user).data)

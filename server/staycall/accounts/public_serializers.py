@@ -1,0 +1,12 @@
+from typing import Any
+
+from rest_framework import serializers
+
+
+class PublicUserSerializer(serializers.Serializer[Any]):
+    """All that one user sees of another without a confirmed booking."""
+
+    id = serializers.UUIDField()
+    display_name = serializers.CharField()
+    rating_avg = serializers.FloatField(allow_null=True, help_text="The rating as a guest.")
+    rating_count = serializers.IntegerField()

@@ -1,0 +1,1 @@
+<a href="{{ url }}" style="display: block; margin-top: 24px; padding: 14px 24px; background: #c33d0b; border-radius: 26px; color: #ffffff; font-weight: 700; text-align: center; text-decoration: none">{{ label }}</a>
