@@ -13,6 +13,9 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
 ]
 
+# Migrations with a foreign key to the swappable token model read this setting.
+KNOX_TOKEN_MODEL = "knox.AuthToken"
+
 REST_KNOX = {
     "AUTH_HEADER_PREFIX": "Bearer",
     "TOKEN_TTL": timedelta(days=90),
