@@ -1,0 +1,4 @@
+export { PlaceCover } from './PlaceCover';
+export { SpotIllustration } from './SpotIllustration';
+export { WelcomeHero } from './WelcomeHero';
+export { Wordmark } from './Wordmark';

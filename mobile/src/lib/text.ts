@@ -1,0 +1,23 @@
+import { t } from 'i18next';
+
+/** Joins the non-empty `details` with a middle dot. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}
+
+export function formatDistance(distanceKm: number): string {
+  return t('common:distance', { distance: Number(distanceKm.toFixed(1)) });
+}
+
+/** Removes case and accents, so that a search for "sao tome" finds "São Tomé". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}

@@ -1,0 +1,10 @@
+export { appFonts } from './app-fonts';
+export { haptics } from './haptics';
+export { motion } from './motion';
+export { ThemeProvider } from './ThemeProvider';
+export { colorsByScheme, fonts, radii, shadows, spacing, typography } from './tokens';
+export type { ColorName, ThemeColors } from './tokens';
+export { tones } from './tones';
+export type { Tone } from './tones';
+export { useTheme } from './use-theme';
+export { withOpacity } from './with-opacity';
