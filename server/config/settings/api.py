@@ -1,0 +1,34 @@
+"""Django REST framework and its OpenAPI schema."""
+
+from config.settings.environment import env
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["knox.auth.TokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["staycall.core.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "staycall.core.pagination.KeysetPagination",
+    "DEFAULT_SCHEMA_CLASS": "staycall.core.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
+    "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Staycall API",
+    "DESCRIPTION": "Travellers post a stay request, and nearby places answer it.",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": True,
+    "ENUM_NAME_OVERRIDES": {
+        "AmenityEnum": "staycall.places.models.Amenity",
+        "BookingStateEnum": "staycall.bookings.models.BookingState",
+        "PlaceTypeEnum": "staycall.places.models.PlaceType",
+        "RequestStateEnum": "staycall.stay_requests.models.RequestState",
+        "ResponseStateEnum": "staycall.stay_requests.models.ResponseState",
+        "RoleEnum": "staycall.accounts.models.Role",
+    },
+}

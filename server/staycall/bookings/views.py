@@ -1,0 +1,99 @@
+from uuid import UUID
+
+from django.db.models import Prefetch, QuerySet
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.response import Response
+
+from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.bookings.models import Booking
+from staycall.bookings.selectors import list_bookings
+from staycall.bookings.serializers import (
+    BookingQuerySerializer,
+    BookingSerializer,
+    BookingSummarySerializer,
+    CancellationInputSerializer,
+    ReviewPromptQuerySerializer,
+)
+from staycall.bookings.services import cancel_booking, create_booking
+from staycall.core.serializers import validate_input
+from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.reviews.models import Review
+from staycall.reviews.selectors import filter_awaiting_review
+
+
+def _load_summary_relations(bookings: QuerySet[Booking]) -> QuerySet[Booking]:
+    return bookings.select_related("place", "request", "traveller").prefetch_related(
+        prefetch_visible_photos("place__photos")
+    )
+
+
+def _render_booking(
+    request: AuthenticatedRequest, booking_id: UUID, status_code: int = status.HTTP_200_OK
+) -> Response:
+    bookings = (
+        _load_summary_relations(Booking.objects.filter_participant(request.user))
+        .select_related("host")
+        .prefetch_related(
+            Prefetch("reviews", Review.objects.select_related("author", "recipient", "place"))
+        )
+    )
+    booking = get_object_or_404(bookings, id=booking_id)
+    return Response(BookingSerializer(booking, context={"request": request}).data, status_code)
+
+
+class BookingPageView(AuthenticatedView):
+    def render_bookings(self, bookings: QuerySet[Booking]) -> Response:
+        page = self.get_page(_load_summary_relations(bookings).prefetch_related("reviews"))
+        return self.render_page(page, BookingSummarySerializer)
+
+
+class BookingListView(BookingPageView):
+    @extend_schema(
+        operation_id="list_bookings",
+        parameters=[BookingQuerySerializer],
+        responses=BookingSummarySerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        query = validate_input(BookingQuerySerializer, request.query_params)
+        return self.render_bookings(list_bookings(request.user, **query))
+
+
+class ReviewPromptListView(BookingPageView):
+    @extend_schema(
+        operation_id="list_bookings_awaiting_review",
+        parameters=[ReviewPromptQuerySerializer],
+        responses=BookingSummarySerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the stays that the caller can review now."""
+        query = validate_input(ReviewPromptQuerySerializer, request.query_params)
+        bookings = list_bookings(request.user, **query)
+        return self.render_bookings(filter_awaiting_review(bookings, request.user))
+
+
+class BookingDetailView(AuthenticatedView):
+    @extend_schema(operation_id="get_booking", responses=BookingSerializer)
+    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        return _render_booking(request, pk)
+
+
+class BookResponseView(AuthenticatedView):
+    @extend_schema(operation_id="create_booking", request=None, responses={201: BookingSerializer})
+    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        """Book an offer. Repeating the call returns the same booking."""
+        booking = create_booking(traveller=request.user, response_id=pk)
+        return _render_booking(request, booking.id, status.HTTP_201_CREATED)
+
+
+class CancelBookingView(AuthenticatedView):
+    @extend_schema(
+        operation_id="cancel_booking",
+        request=CancellationInputSerializer,
+        responses=BookingSerializer,
+    )
+    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        fields = validate_input(CancellationInputSerializer, request.data)
+        cancel_booking(user=request.user, booking_id=pk, **fields)
+        return _render_booking(request, pk)

@@ -1,0 +1,73 @@
+"""PostgreSQL features that Django's ORM lacks."""
+
+from typing import Any, TypeVar
+
+from django.contrib.postgres.fields import DateRangeField
+from django.contrib.postgres.lookups import Overlap
+from django.db import connection, models
+from django.db.models import Aggregate, Func, QuerySet, Value
+
+ModelT = TypeVar("ModelT", bound=models.Model)
+
+
+class UuidV7(Func):
+    """A time-ordered UUID, from the SQL function in this app's first migration."""
+
+    function = "generate_uuid_v7"
+    output_field = models.UUIDField()
+
+
+class DateMultiRangeField(models.Field[Any, Any]):
+    """A set of disjoint date ranges, read as a `psycopg.types.multirange.Multirange`."""
+
+    def db_type(self, connection: Any) -> str:
+        return "datemultirange"
+
+
+DateMultiRangeField.register_lookup(Overlap)
+
+
+class DateRange(Func):
+    """The dates from `start` up to, but not including, `end`."""
+
+    function = "daterange"
+    arity = 2
+    output_field = DateRangeField()
+
+
+class DateRangeUnion(Aggregate):
+    function = "range_agg"
+    output_field = DateMultiRangeField()
+
+
+EMPTY_DATE_RANGES = Value("{}", output_field=DateMultiRangeField())
+
+
+def lock_rows(queryset: QuerySet[ModelT]) -> list[ModelT]:
+    """Lock and return the rows of `queryset` in primary key order, which prevents deadlocks.
+
+    Across tables the order is users, requests, places, bookings, responses.
+    """
+    return list(order_for_locking(queryset))
+
+
+def order_for_locking(queryset: QuerySet[ModelT]) -> QuerySet[ModelT]:
+    """Return the unevaluated query behind `lock_rows`."""
+    return queryset.order_by("pk").select_for_update(no_key=True, of=["self"])
+
+
+def insert_from_select(model: type[models.Model], source: QuerySet[Any], **columns: Any) -> int:
+    """Insert one `model` row per row of `source` inside the database; return the row count.
+
+    `columns` maps column names to expressions over `source`. The others take their `db_default`.
+    """
+    aliased_columns = {f"inserted_{name}": expression for name, expression in columns.items()}
+    select_sql, parameters = source.order_by().values(**aliased_columns).query.sql_with_params()
+    quote_name = connection.ops.quote_name
+    column_list = ", ".join(quote_name(name) for name in columns)
+    with connection.cursor() as cursor:
+        cursor.execute(
+            f"INSERT INTO {quote_name(model._meta.db_table)} ({column_list}) {select_sql}",
+            parameters,
+        )
+        return int(cursor.rowcount)

@@ -1,0 +1,38 @@
+"""Hands tasks to Celery without making the caller wait for the broker."""
+
+import logging
+from concurrent.futures import ThreadPoolExecutor
+from contextvars import copy_context
+from typing import Any
+
+from celery import current_app
+from celery.canvas import Signature
+from django.db import transaction
+
+logger = logging.getLogger(__name__)
+
+# Its thread starts with the first task, and so after gunicorn or Celery has forked.
+_publisher = ThreadPoolExecutor(max_workers=1, thread_name_prefix="task-publisher")
+
+
+def enqueue_on_commit(task: "Signature[Any]") -> None:
+    """Enqueue `task` after the current transaction commits, or now if there is none.
+
+    The task is lost, and the loss logged, when the broker is unreachable or the process dies.
+    Work that must survive both is published as an outbox event.
+    """
+    transaction.on_commit(lambda: _enqueue(task), robust=True)
+
+
+def _enqueue(task: "Signature[Any]") -> None:
+    if current_app.conf.task_always_eager:
+        task.apply_async()
+    else:
+        _publisher.submit(copy_context().run, _publish, task)
+
+
+def _publish(task: "Signature[Any]") -> None:
+    try:
+        task.apply_async()
+    except Exception as error:
+        logger.warning("Task %s was not enqueued: %r", task.task, error)

@@ -1,0 +1,116 @@
+from typing import Any
+from uuid import UUID
+
+from django.db.models import prefetch_related_objects
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.response import Response
+
+from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.accounts.models import User
+from staycall.core.pagination import KeysetPagination
+from staycall.core.serializers import validate_input
+from staycall.messaging.selectors import get_unread_counts
+from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.stay_requests.models import PlaceResponse
+from staycall.stay_requests.selectors import inbox
+from staycall.stay_requests.serializers.inbox import (
+    AnswerBatchSerializer,
+    HostResponseSerializer,
+    InboxPlaceSerializer,
+    InboxQuerySerializer,
+    InboxRequestSerializer,
+    PassBatchSerializer,
+)
+from staycall.stay_requests.services.answers import Answer, answer_responses, pass_requests
+from staycall.stay_requests.transitions import ResponseAction
+
+
+def _load_response_context(host: User, responses: list[PlaceResponse]) -> dict[str, Any]:
+    """Load the places of `responses`, and return the context that their serializer needs."""
+    prefetch_related_objects(responses, "place", prefetch_visible_photos("place__photos"))
+    threaded_ids = [response.id for response in responses if response.has_thread]
+    return {"unread_counts": get_unread_counts(host, threaded_ids)}
+
+
+class InboxView(AuthenticatedView):
+    @extend_schema(
+        operation_id="list_inbox",
+        parameters=[InboxQuerySerializer],
+        responses=InboxRequestSerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the open requests that reached the caller's places, one result for each request."""
+        filters = validate_input(InboxQuerySerializer, request.query_params)
+        sort = filters.pop("sort")
+        page = self.get_page(inbox.list_inbox_requests(request.user, sort=sort, **filters))
+        cards = inbox.build_inbox_cards(request.user, page, **filters)
+        responses = [response for card in cards for response in card.responses]
+        context = _load_response_context(request.user, responses)
+        return self.render_page(cards, InboxRequestSerializer, **context)
+
+
+class InboxRequestView(AuthenticatedView):
+    @extend_schema(operation_id="get_inbox_request", responses=InboxRequestSerializer)
+    def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
+        """Return a request that reached the caller, also after it has closed."""
+        requests = inbox.filter_received_requests(request.user).select_related("traveller")
+        [card] = inbox.build_inbox_cards(request.user, [get_object_or_404(requests, id=request_id)])
+        context = {"request": request, **_load_response_context(request.user, card.responses)}
+        return Response(InboxRequestSerializer(card, context=context).data)
+
+
+class HostResponsePagination(KeysetPagination):
+    # "Select all" loads every page, and a host can have 1,000 places.
+    page_size = 100
+
+
+class HostResponseListView(AuthenticatedView):
+    pagination_class = HostResponsePagination
+
+    @extend_schema(operation_id="list_host_responses", responses=HostResponseSerializer(many=True))
+    def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
+        """List the caller's responses to a request: booked, pending, offered, then closed."""
+        stay_request = get_object_or_404(
+            inbox.filter_received_requests(request.user), id=request_id
+        )
+        page = self.get_page(inbox.list_host_responses(request.user, stay_request))
+        context = _load_response_context(request.user, page)
+        return self.render_page(page, HostResponseSerializer, **context)
+
+
+class InboxPlaceListView(AuthenticatedView):
+    pagination_class = None
+
+    @extend_schema(operation_id="list_inbox_places", responses=InboxPlaceSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the name of each of the caller's places, as choices for the `place_id` filter."""
+        places = request.user.places.filter(deleted_at=None).order_by("name", "id")
+        return Response(InboxPlaceSerializer(places.values("id", "name"), many=True).data)
+
+
+class AnswerBatchView(AuthenticatedView):
+    @extend_schema(
+        operation_id="answer_responses", request=AnswerBatchSerializer, responses={204: None}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Answer for several places at once. If one answer fails, none is stored."""
+        answers = [
+            Answer(
+                response_id=fields["response_id"],
+                action=ResponseAction(fields["action"]),
+                counter_minor=fields.get("counter_minor"),
+            )
+            for fields in validate_input(AnswerBatchSerializer, request.data)["answers"]
+        ]
+        answer_responses(host=request.user, answers=answers)
+        return Response(status=status.HTTP_204_NO_CONTENT)
+
+
+class PassBatchView(AuthenticatedView):
+    @extend_schema(operation_id="pass_requests", request=PassBatchSerializer, responses={204: None})
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Pass every pending response of the caller on the given requests."""
+        pass_requests(host=request.user, **validate_input(PassBatchSerializer, request.data))
+        return Response(status=status.HTTP_204_NO_CONTENT)
