@@ -3,13 +3,13 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import {
+  findChromium,
   getApiServerCommand,
   MANAGE_SCRIPT,
   PYTHON,
   ROOT_DIRECTORY,
 } from '../dev/scripts/environment';
 import {
-  findChromium,
   PREVIEW_URL,
   RUNNING_PREVIEW_URL,
   SERVER_ENVIRONMENT,

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.join(__dirname, '../..');
@@ -13,4 +14,15 @@ export const DATABASE_URL =
 
 export function getApiServerCommand(host: string, port: number): string {
   return `"${PYTHON}" -m uvicorn dev.server.asgi:application --host ${host} --port ${port}`;
+}
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns CHROMIUM_PATH, else the Chromium on PATH, else undefined for Playwright's own build. */
+export function findChromium(): string | undefined {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
 }

@@ -1,6 +1,3 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { API_PORT, DATABASE_URL, PYTHON_PATH } from '../../dev/scripts/environment';
 
 // The tests have their own ports and database, so that they can run beside `npm run dev`.
@@ -20,18 +17,8 @@ export const TEST_DATABASE_NAME = testDatabaseUrl.pathname.slice(1);
 
 export const SERVER_ENVIRONMENT = {
   API_PORT: String(TEST_API_PORT),
+  APP_LINK_PREFIX: `${PREVIEW_URL}/`,
   DATABASE_URL: TEST_DATABASE_URL,
   PUBLIC_URL: TEST_API_URL,
   PYTHONPATH: PYTHON_PATH,
 };
-
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-/** Returns CHROMIUM_PATH, else the Chromium on PATH, else undefined for Playwright's own build. */
-export function findChromium(): string | undefined {
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = CHROMIUM_NAMES.flatMap((name) =>
-    directories.map((directory) => path.join(directory, name)),
-  );
-  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
-}
