@@ -32,6 +32,13 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 CELERY_BROKER_URL = "memory://"
 CELERY_TASK_ALWAYS_EAGER = True
-EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+EMAIL_BACKEND = "dev.server.mail.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Staycall <hello@staycall.example>"
 PUSH_SENDER = "dev.server.push.RecordingPushSender"
+
+# The browser tests sign up hundreds of users from one address.
+FAILED_SIGN_INS_PER_IP = SIGN_IN_MAILS_PER_IP = SIGN_UPS_PER_IP = 100_000
+
+SUPPORT_URL = "mailto:support@staycall.example"
+TERMS_URL = "https://staycall.example/terms"
+PRIVACY_URL = "https://staycall.example/privacy"

@@ -25,10 +25,14 @@ SPECTACULAR_SETTINGS = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": True,
     "ENUM_NAME_OVERRIDES": {
         "AmenityEnum": "staycall.places.models.Amenity",
+        "BookingActionEnum": "staycall.bookings.serializers.BookingAction",
         "BookingStateEnum": "staycall.bookings.models.BookingState",
         "PlaceTypeEnum": "staycall.places.models.PlaceType",
+        "RequestActionEnum": "staycall.stay_requests.serializers.requests.RequestAction",
         "RequestStateEnum": "staycall.stay_requests.models.RequestState",
+        "ResponseActionEnum": "staycall.stay_requests.transitions.ResponseAction",
         "ResponseStateEnum": "staycall.stay_requests.models.ResponseState",
+        "ReviewSubjectEnum": "staycall.reviews.models.ReviewSubject",
         "RoleEnum": "staycall.accounts.models.Role",
     },
 }

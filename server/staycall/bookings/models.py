@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import date, timedelta
 
 from django.db import models
 from django.db.models import F, Q
@@ -56,6 +56,7 @@ class Booking(UuidModel):
         indexes = (
             models.Index(name="booking_by_traveller", fields=["traveller", "check_in"]),
             models.Index(name="booking_by_host", fields=["host", "check_in"]),
+            models.Index(name="booking_by_review_deadline", fields=["reviews_close_at"]),
             models.Index(
                 name="booking_confirmed_by_end",
                 fields=["completes_at"],
@@ -85,6 +86,10 @@ class Booking(UuidModel):
     @property
     def night_count(self) -> int:
         return (self.check_out - self.check_in).days
+
+    @property
+    def reviews_close_on(self) -> date:
+        return self.check_out + REVIEW_PERIOD
 
     def get_role(self, user: User) -> Role:
         """Return the side of `user`, who is this booking's host or traveller."""

@@ -1,3 +1,18 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+from staycall.stay_requests.views import reach, requests, responses
+
+urlpatterns = [
+    path("requests", requests.RequestListView.as_view()),
+    path("requests/reach", reach.ReachView.as_view()),
+    path("requests/price-guide", reach.PriceGuideView.as_view()),
+    path("requests/<uuid:id>", requests.RequestDetailView.as_view()),
+    path("requests/<uuid:id>/cancel", requests.RequestCancelView.as_view()),
+    path("requests/<uuid:id>/responses", responses.RequestResponseListView.as_view()),
+    path("responses/<uuid:id>", responses.ResponseDetailView.as_view()),
+    path("responses/<uuid:id>/accept", responses.ResponseAcceptView.as_view()),
+    path("responses/<uuid:id>/counter", responses.ResponseCounterView.as_view()),
+    path("responses/<uuid:id>/pass", responses.ResponsePassView.as_view()),
+    path("responses/<uuid:id>/decline", responses.ResponseDeclineView.as_view()),
+    path("", include("staycall.stay_requests.inbox_urls")),
+]

@@ -1,0 +1,112 @@
+"""The one definition of a match. The count, the fan-out and every recheck use it."""
+
+import math
+from dataclasses import dataclass, replace
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from django.db.models import Exists, F, Max, OuterRef, Q, QuerySet
+from django.db.models.expressions import Combinable
+from django.db.models.functions import Cos
+from django.db.models.lookups import GreaterThanOrEqual
+
+from staycall.core.database import DateRange
+from staycall.geo.distance import EARTH_RADIUS_KM, calculate_unit_vector
+from staycall.places.models import Place
+from staycall.stay_requests.models import MAX_RADIUS_KM
+
+# One millimetre, so that rounding cannot exclude a place exactly on the circle.
+_TOLERANCE_KM = 1e-6
+
+
+@dataclass(frozen=True)
+class ReachCriteria:
+    """What decides a match. The budget is not part of it. Without dates, any calendar matches."""
+
+    traveller_id: UUID
+    lat: float
+    lng: float
+    radius_km: int
+    adults: int = 1
+    children: int = 0
+    check_in: date | None = None
+    check_out: date | None = None
+
+
+def filter_matching_places(criteria: ReachCriteria) -> QuerySet[Place]:
+    center = calculate_unit_vector(criteria.lat, criteria.lng)
+    has_dates = criteria.check_in is not None
+    return Place.objects.filter(
+        _build_bounding_box(center, criteria.radius_km),
+        _build_match_condition(
+            center=center,
+            radius_km=criteria.radius_km,
+            guest_count=criteria.adults + criteria.children,
+            nights=DateRange(criteria.check_in, criteria.check_out) if has_dates else None,
+        ),
+    ).exclude(host_id=criteria.traveller_id)
+
+
+def filter_places_in_radius(*, lat: float, lng: float, radius_km: int) -> QuerySet[Place]:
+    """Return the active places in the circle, whatever their size and calendar."""
+    center = calculate_unit_vector(lat, lng)
+    return Place.objects.filter(
+        _build_bounding_box(center, radius_km),
+        _build_match_condition(center=center, radius_km=radius_km, guest_count=1, nights=None),
+    )
+
+
+def build_still_matches_condition() -> Exists:
+    """Return the condition on PlaceResponse that its place matches its request now."""
+    condition = _build_match_condition(
+        center=[OuterRef(f"request__unit_{axis}") for axis in "xyz"],
+        radius_km=OuterRef("request__radius_km"),
+        guest_count=OuterRef("request__adults") + OuterRef("request__children"),
+        nights=DateRange(OuterRef("request__check_in"), OuterRef("request__check_out")),
+    )
+    return Exists(Place.objects.filter(condition, id=OuterRef("place_id")))
+
+
+def find_smallest_reaching_radius(criteria: ReachCriteria) -> int | None:
+    """Return the smallest whole radius, up to MAX_RADIUS_KM, that reaches a place."""
+    center = calculate_unit_vector(criteria.lat, criteria.lng)
+    places = filter_matching_places(replace(criteria, radius_km=MAX_RADIUS_KM))
+    nearest_cosine = places.aggregate(cosine=Max(_build_dot_product(center)))["cosine"]
+    if nearest_cosine is None:
+        return None
+    distance_km = math.acos(min(nearest_cosine, 1)) * EARTH_RADIUS_KM
+    return max(math.ceil(distance_km - _TOLERANCE_KM), 1)
+
+
+def _build_match_condition(
+    *, center: Any, radius_km: Any, guest_count: Any, nights: DateRange | None
+) -> Q:
+    """Return a condition on Place. Each argument is a value or a query expression.
+
+    The dot product of two unit vectors is the cosine of the angle between them, so the distance
+    test equals the haversine one.
+    """
+    is_in_radius = GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km)))
+    condition = Q(is_in_radius, active=True, max_guests__gte=guest_count)
+    return condition if nights is None else condition & ~Q(blocked_date_ranges__overlap=nights)
+
+
+def _build_bounding_box(center: tuple[float, float, float], radius_km: int) -> Q:
+    """Return the range of the reach index that holds the circle. No chord exceeds its arc."""
+    angle = _to_angle(radius_km)
+    x, y, z = center
+    return Q(
+        unit_x__range=(x - angle, x + angle),
+        unit_y__range=(y - angle, y + angle),
+        unit_z__range=(z - angle, z + angle),
+    )
+
+
+def _build_dot_product(center: Any) -> Combinable:
+    x, y, z = center
+    return F("unit_x") * x + F("unit_y") * y + F("unit_z") * z
+
+
+def _to_angle(radius_km: Any) -> Any:
+    return (radius_km + _TOLERANCE_KM) / EARTH_RADIUS_KM
