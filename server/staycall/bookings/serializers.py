@@ -5,6 +5,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from staycall.accounts.countries import format_phone
 from staycall.accounts.models import Role, User
 from staycall.accounts.public_serializers import PublicUserSerializer
 from staycall.bookings.models import Booking, BookingState
@@ -99,7 +100,8 @@ class BookingContactSerializer(serializers.Serializer[Any]):
     lat = serializers.FloatField()
     lng = serializers.FloatField()
     arrival_instructions = serializers.CharField()
-    phone = serializers.CharField(help_text="The other side's number.")
+    phone = serializers.CharField(help_text="The other side's number, in E.164.")
+    formatted_phone = serializers.CharField()
 
 
 class BookingSerializer(BookingSummarySerializer):
@@ -127,6 +129,7 @@ class BookingSerializer(BookingSummarySerializer):
             "lng": booking.place.lng,
             "arrival_instructions": booking.place.arrival_instructions,
             "phone": other_side.phone,
+            "formatted_phone": format_phone(other_side.phone),
         }
 
     @extend_schema_field(OwnReviewSerializer(many=True))

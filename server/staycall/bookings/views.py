@@ -75,15 +75,15 @@ class ReviewPromptListView(BookingPageView):
 
 class BookingDetailView(AuthenticatedView):
     @extend_schema(operation_id="get_booking", responses=BookingSerializer)
-    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
-        return _render_booking(request, pk)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return _render_booking(request, id)
 
 
 class BookResponseView(AuthenticatedView):
     @extend_schema(operation_id="create_booking", request=None, responses={201: BookingSerializer})
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Book an offer. Repeating the call returns the same booking."""
-        booking = create_booking(traveller=request.user, response_id=pk)
+        booking = create_booking(traveller=request.user, response_id=id)
         return _render_booking(request, booking.id, status.HTTP_201_CREATED)
 
 
@@ -93,7 +93,7 @@ class CancelBookingView(AuthenticatedView):
         request=CancellationInputSerializer,
         responses=BookingSerializer,
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         fields = validate_input(CancellationInputSerializer, request.data)
-        cancel_booking(user=request.user, booking_id=pk, **fields)
-        return _render_booking(request, pk)
+        cancel_booking(user=request.user, booking_id=id, **fields)
+        return _render_booking(request, id)

@@ -7,7 +7,6 @@ from django.db.models import Case, Count, Exists, F, OuterRef, Q, QuerySet, Subq
 from django.utils import timezone
 
 from staycall.accounts.models import User
-from staycall.accounts.selectors import get_blocked_user_ids
 from staycall.stay_requests.models import (
     OFFER_STATES,
     PlaceResponse,
@@ -74,7 +73,6 @@ def list_inbox_requests(
     responses = _filter_host_responses(host, place_id).filter(_STATUS_FILTERS[status])
     return (
         _filter_open_requests(host, responses)
-        .exclude(traveller__in=get_blocked_user_ids(host.id))
         .annotate(has_foreign_currency=~Q(currency=host.currency))
         .select_related("traveller")
         .order_by(*_ORDERINGS[sort])
@@ -149,6 +147,7 @@ def list_host_responses(host: User, request: StayRequest) -> QuerySet[PlaceRespo
         .annotate(
             state_rank=_STATE_RANK,
             place_name=F("place__name"),
+            booking_id=F("booking__id"),
             last_counter_minor=Subquery(earlier_counters.values("counter_minor")[:1]),
         )
         .select_related("place")

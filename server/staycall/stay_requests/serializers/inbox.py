@@ -72,6 +72,7 @@ class InboxResponseSerializer(ResponseTermsSerializer):
 
 
 class HostResponseSerializer(InboxResponseSerializer):
+    booking_id = serializers.UUIDField(allow_null=True)
     place_currency = serializers.CharField(source="place.currency")
     last_counter_minor = serializers.IntegerField(
         allow_null=True, help_text="The place's latest counter in the request's currency."

@@ -1,0 +1,93 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { api, unwrap } from './client';
+import { cursorPaging, flattenPages } from './pagination';
+import { invalidateResources } from './query-client';
+import { queryKeys } from './query-keys';
+import type { Schemas } from './types';
+
+export type InboxRequest = Schemas['InboxRequest'];
+export type InboxResponse = Schemas['InboxResponse'];
+export type HostResponse = Schemas['HostResponse'];
+export type RequestSummary = Schemas['RequestSummary'];
+export type Answer = Schemas['AnswerRequest'];
+export type AnswerAction = Answer['action'];
+export type InboxStatus = 'new' | 'answered';
+export type InboxSort = 'newest' | 'budget' | 'check_in';
+export type HostResponsesQuery = ReturnType<typeof useHostResponses>;
+
+export interface InboxFilters {
+  sort: InboxSort;
+  placeId: string | null;
+}
+
+export function useInbox(status: InboxStatus, { sort, placeId }: InboxFilters) {
+  const query = { status, sort, place_id: placeId ?? undefined };
+  return useInfiniteQuery({
+    queryKey: [...queryKeys.inbox, 'list', query],
+    ...cursorPaging,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(api.GET('/inbox', { params: { query: { ...query, cursor } }, signal })),
+  });
+}
+
+/** The name of each of the host's places. Its root is `places`, which an edit invalidates. */
+export function useInboxPlaces() {
+  return useQuery({
+    queryKey: [...queryKeys.places, 'inbox-filter'],
+    queryFn: ({ signal }) => unwrap(api.GET('/inbox/places', { signal })),
+  });
+}
+
+export function useInboxRequest(requestId: string) {
+  return useQuery({
+    queryKey: [...queryKeys.inbox, 'detail', requestId],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/inbox/{request_id}', { params: { path: { request_id: requestId } }, signal }),
+      ),
+  });
+}
+
+export function useHostResponses(requestId: string) {
+  return useInfiniteQuery({
+    queryKey: [...queryKeys.inbox, 'responses', requestId],
+    ...cursorPaging,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      unwrap(
+        api.GET('/inbox/{request_id}/responses', {
+          params: { path: { request_id: requestId }, query: { cursor } },
+          signal,
+        }),
+      ),
+  });
+}
+
+/** Loads the pages of `query` that are missing, and returns the responses of all of them. */
+export async function fetchAllResponses(query: HostResponsesQuery): Promise<HostResponse[]> {
+  let result = query;
+  while (result.hasNextPage) {
+    result = await query.fetchNextPage({ cancelRefetch: false, throwOnError: true });
+  }
+  return flattenPages(result.data);
+}
+
+// Awaited by the mutations, so that an answered request is never shown as waiting.
+function refreshAfterAnswer() {
+  return invalidateResources('inbox', 'badges', 'threads');
+}
+
+export function useAnswerResponses() {
+  return useMutation({
+    mutationFn: (answers: Answer[]) => unwrap(api.POST('/inbox/answers', { body: { answers } })),
+    onSettled: refreshAfterAnswer,
+  });
+}
+
+export function usePassRequests() {
+  return useMutation({
+    mutationFn: (requestIds: string[]) =>
+      unwrap(api.POST('/inbox/pass', { body: { request_ids: requestIds } })),
+    onSettled: refreshAfterAnswer,
+  });
+}
