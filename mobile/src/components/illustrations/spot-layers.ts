@@ -85,7 +85,7 @@ export const SPOT_LAYERS = {
   messages: [
     [teal, `${drawRoundedRectangle(80, 76, 84, 46, 16)}M152 134l-18-14h18z`],
     [LINEN, drawGrid(3, 1, (column) => drawCircle(106 + column * 16, 103, 4))],
-    [orange, `${drawRoundedRectangle(36, 34, 96, 54, 18)}M50 102l20-16H50z`],
+    [orange, `${drawRoundedRectangle(36, 34, 96, 54, 18)}M50 102V84h22z`],
     [LINEN, drawRoundedRectangle(52, 50, 64, 7, 3.5) + drawRoundedRectangle(52, 65, 40, 7, 3.5)],
   ],
   activity: [
@@ -97,7 +97,7 @@ export const SPOT_LAYERS = {
     [LINEN, 'M126 48l3-3 3 4 7-8 3 3-10 11z'],
   ],
   reviews: [
-    [teal, `${drawRoundedRectangle(36, 42, 128, 72, 18)}M62 132l24-20H62z`],
+    [teal, `${drawRoundedRectangle(36, 42, 128, 72, 18)}M62 132v-20h24z`],
     [LINEN, drawStar(60, 80, 14) + drawStar(140, 80, 14)],
     [orange, drawStar(100, 77, 25)],
   ],
