@@ -132,6 +132,9 @@ class CalendarFeed(UuidModel):
     last_error = models.TextField(choices=FeedErrorCode, null=True, blank=True)  # noqa: DJ001
     night_count = models.PositiveSmallIntegerField(default=0, help_text="At the last success.")
 
+    class Meta:
+        ordering = ("created_at", "id")
+
 
 class BlockReason(models.TextChoices):
     HOST = "host"

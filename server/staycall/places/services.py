@@ -20,7 +20,7 @@ def replace_blocked_dates(
     added: Iterable[BlockedDate] = (),
     removed: QuerySet[BlockedDate] | None = None,
 ) -> None:
-    """Delete the `removed` rows and insert the `added` ones. The caller holds the lock on `place`."""
+    """Delete the `removed` rows and insert the `added` ones. The caller has locked `place`."""
     if removed is not None:
         removed.delete()
     BlockedDate.objects.bulk_create(added)
