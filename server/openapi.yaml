@@ -1700,6 +1700,88 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /responses/{id}/messages:
+    get:
+      operationId: list_messages
+      description: A thread's messages, newest first. `next` leads to older ones.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          default: 0
+        description: Only messages with a higher sequence.
+      - name: cursor
+        in: query
+        required: false
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - responses
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    post:
+      operationId: send_message
+      description: Phone numbers and e-mail addresses are masked unless a booking
+        is confirmed.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a call with the same key returns the record that the
+          first created.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - responses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageInputRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /responses/{id}/pass:
     post:
       operationId: pass_response
@@ -1754,6 +1836,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedReviewList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /responses/{id}/thread:
+    get:
+      operationId: get_thread
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - responses
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ThreadDetail'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /responses/{id}/thread/read:
+    post:
+      operationId: mark_thread_read
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - responses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadPositionRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /threads:
+    get:
+      operationId: list_threads
+      description: Your threads in one role, the latest message first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      - in: query
+        name: role
+        schema:
+          enum:
+          - traveller
+          - host
+          type: string
+          default: traveller
+          minLength: 1
+      tags:
+      - threads
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThreadSummaryList'
           description: ''
         4XX:
           description: The request was refused.
@@ -2636,6 +2811,66 @@ components:
           type: string
           minLength: 1
           maxLength: 256
+    Message:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+        sender_id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          readOnly: true
+        is_masked:
+          type: boolean
+          readOnly: true
+          description: '`body` has a contact masked.'
+        idempotency_key:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null unless you sent it.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - id
+      - idempotency_key
+      - is_masked
+      - sender_id
+      - sequence
+    MessageInputRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - body
+    MessagePreview:
+      type: object
+      properties:
+        sender_id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          readOnly: true
+          description: The start of the text, always masked.
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - body
+      - created_at
+      - sender_id
     NullEnum:
       enum:
       - null
@@ -2953,6 +3188,24 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - next
+      - are_contacts_visible
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        next:
+          type: string
+          nullable: true
+        are_contacts_visible:
+          type: boolean
+          description: 'True while a booking is confirmed. When it turns false, discard
+            the messages fetched earlier: they may hold contacts that are now masked.'
     PaginatedOfferList:
       type: object
       required:
@@ -3015,6 +3268,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StayRequest'
+        next:
+          type: string
+          nullable: true
+    PaginatedThreadSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ThreadSummary'
         next:
           type: string
           nullable: true
@@ -3606,6 +3872,21 @@ components:
       - lat
       - lng
       - radius_km
+    ReadOnlyReasonEnum:
+      enum:
+      - response_closed
+      - stay_ended
+      - user_unavailable
+      type: string
+    ReadPositionRequest:
+      type: object
+      properties:
+        sequence:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+      required:
+      - sequence
     ReasonEnum:
       enum:
       - host
@@ -3838,6 +4119,61 @@ components:
       - withdrawn
       - booked
       type: string
+    ResponseTerms:
+      type: object
+      description: A response's state and price, in the currency of its request.
+      properties:
+        id:
+          type: string
+          format: uuid
+        request_id:
+          type: string
+          format: uuid
+        place_id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/ResponseStateEnum'
+        close_reason:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/CloseReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        counter_minor:
+          type: integer
+          nullable: true
+        nightly_minor:
+          type: integer
+          description: The counter, or else the budget.
+        total_minor:
+          type: integer
+        responded_at:
+          type: string
+          format: date-time
+          nullable: true
+        has_thread:
+          type: boolean
+        unread_count:
+          type: integer
+          readOnly: true
+        allowed_actions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ResponseActionEnum'
+          readOnly: true
+      required:
+      - allowed_actions
+      - close_reason
+      - counter_minor
+      - has_thread
+      - id
+      - nightly_minor
+      - place_id
+      - request_id
+      - responded_at
+      - state
+      - total_minor
+      - unread_count
     Review:
       type: object
       properties:
@@ -4063,6 +4399,97 @@ components:
       - lat
       - lng
       - radius_km
+    ThreadBooking:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          $ref: '#/components/schemas/BookingStateEnum'
+      required:
+      - id
+      - state
+    ThreadDetail:
+      type: object
+      description: What a thread is about and who may write in it. It is served before
+        the first message too.
+      properties:
+        role:
+          allOf:
+          - $ref: '#/components/schemas/RoleEnum'
+          readOnly: true
+          description: Your side in this thread.
+        response:
+          $ref: '#/components/schemas/ResponseTerms'
+        request:
+          $ref: '#/components/schemas/RequestSummary'
+        place:
+          $ref: '#/components/schemas/PlaceReference'
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/ThreadBooking'
+          nullable: true
+        other_user:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        other_read_sequence:
+          type: integer
+          readOnly: true
+          description: The last message that the other side has read, or 0.
+        read_only_reason:
+          nullable: true
+          readOnly: true
+          oneOf:
+          - $ref: '#/components/schemas/ReadOnlyReasonEnum'
+          - $ref: '#/components/schemas/NullEnum'
+      required:
+      - booking
+      - other_read_sequence
+      - other_user
+      - place
+      - read_only_reason
+      - request
+      - response
+      - role
+    ThreadSummary:
+      type: object
+      properties:
+        response_id:
+          type: string
+          format: uuid
+        response_state:
+          $ref: '#/components/schemas/ResponseStateEnum'
+        booking:
+          allOf:
+          - $ref: '#/components/schemas/ThreadBooking'
+          nullable: true
+        place:
+          $ref: '#/components/schemas/PlaceReference'
+        traveller:
+          $ref: '#/components/schemas/PublicUser'
+        check_in:
+          type: string
+          format: date
+        check_out:
+          type: string
+          format: date
+        last_message:
+          $ref: '#/components/schemas/MessagePreview'
+        unread_count:
+          type: integer
+          readOnly: true
+      required:
+      - booking
+      - check_in
+      - check_out
+      - last_message
+      - place
+      - response_id
+      - response_state
+      - traveller
+      - unread_count
   securitySchemes:
     knoxApiToken:
       type: http

@@ -36,7 +36,7 @@ def mask_contacts(text: str, *, region: str) -> str:
     copied_until = 0
     for start, end in _merge_spans(spans):
         parts += [text[copied_until : source_indexes[start]], MASK[: end - start]]
-        copied_until = source_indexes[end - 1] + 1
+        copied_until = source_indexes[end] if end < len(source_indexes) else len(text)
     return "".join([*parts, text[copied_until:]])
 
 

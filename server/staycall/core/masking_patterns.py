@@ -8,7 +8,7 @@ from datetime import UTC, datetime
 _ALPHABETIC = r"a-z\u00c0-\u052f\u1e00-\u1eff"
 _LOCAL_CHARACTER = rf"[{_ALPHABETIC}0-9_%+.'-]"
 _OTHER_SCRIPT_LETTER = rf"[^\W{_ALPHABETIC}0-9_]"
-_SPELLED_DOT = r"(?:[ ]?[(\[{<](?:dot|\.)[)\]}>][ ]?|[ ](?:dot|punto|ponto|punkt|point)[ ])"
+_SPELLED_DOT = r"(?:[ ]?[(\[{<](?:dot|\.)[)\]}>][ ]?|[ ](?:dot|punto|ponto|punkt)[ ])"
 _LOCAL_PART = rf"""
     (?: (?<![{_ALPHABETIC}0-9]) [{_ALPHABETIC}0-9_] {_LOCAL_CHARACTER}{{0,63}}+
         (?: {_SPELLED_DOT} {_LOCAL_CHARACTER}{{1,64}}+ ){{0,3}}
@@ -41,7 +41,9 @@ DIGIT_RUN = re.compile(rf"(?:(?<!\d)\+[ ]?)?{_DIGIT_GROUP}(?:{_GROUP_SEPARATOR}{
 
 _DIGIT_WORD = r"(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)"
 
-SPELLED_DIGITS = re.compile(rf"\b{_DIGIT_WORD}(?:[ ,-]{{1,2}}{_DIGIT_WORD}\b){{8,}}+", re.IGNORECASE)
+SPELLED_DIGITS = re.compile(
+    rf"\b{_DIGIT_WORD}(?:[ ,-]{{1,2}}{_DIGIT_WORD}\b){{8,}}+", re.IGNORECASE
+)
 
 _DAY = r"(?:3[01]|[12]\d|0?[1-9])"
 _MONTH = r"(?:1[0-2]|0?[1-9])"
@@ -50,10 +52,10 @@ _YEAR = r"(?:19|20)\d\d"
 _SHORT_YEAR = "|".join(str(year)[2:] for year in range(2020, datetime.now(UTC).year + 4))
 _DATE = rf"""
     (?: {_YEAR} [./-] {_MONTH} [./-] {_DAY}
-      | (?: {_DAY} [ ./-] {_MONTH} | {_MONTH} [./-] {_DAY} ) [ ./-] {_YEAR}
+      | (?: {_DAY} [./-] {_MONTH} | {_MONTH} [./-] {_DAY} ) [./-] {_YEAR}
       | (?: {_DAY} [./] {_MONTH} | {_MONTH} / {_DAY} ) (?: [./] (?:{_SHORT_YEAR}) )?
-      # After an area code, 12-03-27 is the rest of a phone number.
-      | (?<![\d)][ ]) {_DAY} - {_MONTH} - (?:{_SHORT_YEAR}) )
+      # After an area code, these two forms are the rest of a phone number.
+      | (?<![\d)][ ]) {_DAY} (?: - {_MONTH} - (?:{_SHORT_YEAR}) | [ ] {_MONTH} [ ] {_YEAR} ) )
 """
 _DATES = rf"(?: (?: {_DATE} | {_DAY} ) \.? - )? {_DATE}"
 

@@ -1,0 +1,67 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db.models import Count, Q, QuerySet
+
+from staycall.accounts.models import Role, User
+from staycall.messaging.models import UNREAD_BY_HOST, UNREAD_BY_TRAVELLER, Message, Thread
+from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.stay_requests.models import PlaceResponse
+from staycall.stay_requests.selectors.responses import filter_accessible_responses
+
+
+def filter_thread_responses(user: User) -> QuerySet[PlaceResponse]:
+    """Return the responses whose thread `user` can open, with the rows that `rules` reads."""
+    return filter_accessible_responses(user).select_related(
+        "request__traveller", "host", "booking", "thread"
+    )
+
+
+def list_threads(user: User, role: Role) -> QuerySet[Thread]:
+    threads = Thread.objects.filter(Q(host=user) if role == Role.HOST else Q(traveller=user))
+    return (
+        threads.select_related(
+            "traveller", "last_message", "response__request", "response__place", "response__booking"
+        )
+        .prefetch_related(prefetch_visible_photos("response__place__photos"))
+        .order_by("-last_message_at", "-id")
+    )
+
+
+def list_messages(response: PlaceResponse, *, after: int = 0) -> QuerySet[Message]:
+    """Return the messages with a sequence above `after`, newest first."""
+    messages = response.thread.messages.all() if response.has_thread else Message.objects.none()
+    return messages.filter(sequence__gt=after).order_by("-sequence")
+
+
+def filter_user_threads(user: User) -> QuerySet[Thread]:
+    return Thread.objects.filter(Q(traveller=user) | Q(host=user))
+
+
+def filter_received_messages(user: User) -> QuerySet[Message]:
+    return Message.objects.filter(thread__in=filter_user_threads(user)).exclude(sender=user)
+
+
+def get_unread_counts(user: User, response_ids: Iterable[UUID]) -> dict[UUID, int]:
+    """Map each of `response_ids` that has messages unread by `user` to their number."""
+    threads = _filter_unread_threads(user).filter(response_id__in=list(response_ids))
+    return {
+        thread.response_id: thread.count_unread(
+            Role.HOST if thread.host_id == user.id else Role.TRAVELLER
+        )
+        for thread in threads
+    }
+
+
+def count_unread_threads(user: User) -> dict[Role, int]:
+    """Return the number of threads with messages unread by `user`, for each role."""
+    counts = _filter_unread_threads(user).aggregate(
+        as_traveller=Count("id", filter=Q(traveller=user)), as_host=Count("id", filter=Q(host=user))
+    )
+    return {Role.TRAVELLER: counts["as_traveller"], Role.HOST: counts["as_host"]}
+
+
+def _filter_unread_threads(user: User) -> QuerySet[Thread]:
+    return Thread.objects.filter(
+        Q(UNREAD_BY_TRAVELLER, traveller=user) | Q(UNREAD_BY_HOST, host=user)
+    )
