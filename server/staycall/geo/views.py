@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+
+from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.core.client_ip import get_client_ip
+from staycall.core.money import FALLBACK_CURRENCY, get_country_currency
+from staycall.core.serializers import validate_input
+from staycall.geo.cities import find_nearest_city, search_cities
+from staycall.geo.ip_location import find_ip_city
+from staycall.geo.serializers import (
+    CitySearchInputSerializer,
+    CitySerializer,
+    IpLookupSerializer,
+    PinDetailsSerializer,
+    PinInputSerializer,
+)
+from staycall.geo.time_zones import get_local_date, get_start_of_day, get_time_zone
+from staycall.places.models import CALENDAR_HORIZON_DAYS
+
+
+class CitySearchView(AuthenticatedView):
+    pagination_class = None
+
+    @extend_schema(
+        operation_id="search_cities",
+        parameters=[CitySearchInputSerializer],
+        responses=CitySerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Find cities by the start of their name in any language, best match first."""
+        query = validate_input(CitySearchInputSerializer, request.query_params)["query"]
+        return Response(CitySerializer(search_cities(query), many=True).data)
+
+
+class IpCityView(AuthenticatedView):
+    @extend_schema(operation_id="get_ip_city", responses=IpLookupSerializer)
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Locate the caller's IP address. `city` is null for a private or unknown address."""
+        city = find_ip_city(get_client_ip(request))
+        return Response(IpLookupSerializer({"city": city}).data)
+
+
+class PinDetailsView(AuthenticatedView):
+    @extend_schema(
+        operation_id="get_pin_details",
+        parameters=[PinInputSerializer],
+        responses=PinDetailsSerializer,
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """Return the name, default currency and permitted dates of a request at this pin."""
+        pin = validate_input(PinInputSerializer, request.query_params)
+        city = find_nearest_city(**pin)
+        country_currency = get_country_currency(city.country) if city else None
+        time_zone = get_time_zone(**pin)
+        today = get_local_date(time_zone)
+        tomorrow = today + timedelta(days=1)
+        details = {
+            "city_name": city.name if city else None,
+            "country": city.country if city else None,
+            "time_zone": time_zone,
+            "currency": country_currency or request.user.currency or FALLBACK_CURRENCY,
+            "earliest_check_in": tomorrow,
+            "latest_check_in": today + timedelta(days=CALENDAR_HORIZON_DAYS - 1),
+            "latest_check_out": today + timedelta(days=CALENDAR_HORIZON_DAYS),
+            "earliest_expires_at": get_start_of_day(tomorrow, time_zone),
+        }
+        return Response(PinDetailsSerializer(details).data)
