@@ -1,0 +1,1 @@
+export { RequestMapScreen as default } from '@/components/new-request/RequestMapScreen';

@@ -1,0 +1,7 @@
+export type { MapCamera, MapPriceTag } from '@/adapters/map/types';
+
+export { CitySearch } from './CitySearch';
+export { MapSurface } from './MapSurface';
+export { MapThumbnail } from './MapThumbnail';
+export { MyLocationButton } from './MyLocationButton';
+export { useInitialMapCenter, WORLD_CAMERA } from './use-initial-map-center';
