@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 // Chromium and Node have these, so neither the preview nor Jest would notice their use.
@@ -24,12 +24,7 @@ const INTL_APIS_MISSING_IN_HERMES = [
   'Segmenter',
   'supportedValuesOf',
 ];
-const METHODS_MISSING_IN_HERMES = [
-  'formatRange',
-  'formatToParts',
-  'throwIfAborted',
-  'toSorted',
-];
+const METHODS_MISSING_IN_HERMES = ['formatRange', 'formatToParts', 'throwIfAborted', 'toSorted'];
 
 module.exports = defineConfig([
   globalIgnores([

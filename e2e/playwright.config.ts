@@ -3,13 +3,6 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import {
-  findChromium,
-  getApiServerCommand,
-  MANAGE_SCRIPT,
-  PYTHON,
-  ROOT_DIRECTORY,
-} from '../dev/scripts/environment';
-import {
   PREVIEW_URL,
   RUNNING_PREVIEW_URL,
   SERVER_ENVIRONMENT,
@@ -18,6 +11,13 @@ import {
   TEST_DATABASE_NAME,
   TEST_PREVIEW_PORT,
 } from './support/settings';
+import {
+  findChromium,
+  getApiServerCommand,
+  MANAGE_SCRIPT,
+  PYTHON,
+  ROOT_DIRECTORY,
+} from '../dev/scripts/environment';
 
 const apiServer = {
   name: 'api',

@@ -3,9 +3,6 @@ import type { ExpoConfig } from 'expo/config';
 const BUNDLE_ID = 'com.staycall.app';
 const BRAND_COLOR = '#D1430B';
 
-// A build is a release unless it says otherwise, so that a forgotten variable cannot ship.
-const isRelease = process.env.APP_VARIANT !== 'development';
-
 const RELEASE_VARIABLES = ['API_URL', 'GOOGLE_MAPS_IOS_API_KEY', 'GOOGLE_MAPS_ANDROID_API_KEY'];
 
 function validateReleaseEnvironment(): void {
@@ -22,7 +19,8 @@ function validateReleaseEnvironment(): void {
 }
 
 export default function createConfig(): ExpoConfig {
-  if (isRelease) validateReleaseEnvironment();
+  // A build is a release unless it says otherwise, so that a forgotten variable cannot ship.
+  if (process.env.APP_VARIANT !== 'development') validateReleaseEnvironment();
   const projectId = process.env.EAS_PROJECT_ID;
 
   return {

@@ -28,7 +28,10 @@ async function renderIcons(): Promise<void> {
         <div style="scale: ${logoScale}; line-height: 0">${logo}</div>
       </div>`,
     );
-    await page.screenshot({ path: path.join(ASSET_DIRECTORY, `${name}.png`), omitBackground: true });
+    await page.screenshot({
+      path: path.join(ASSET_DIRECTORY, `${name}.png`),
+      omitBackground: true,
+    });
   }
   await browser.close();
 }

@@ -1,7 +1,7 @@
 import createClient from 'openapi-fetch';
 
-import type { components, paths } from '../../mobile/src/services/schema';
 import { TEST_API_URL } from './settings';
+import type { components, paths } from '../../mobile/src/services/schema';
 
 export type Schemas = components['schemas'];
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { paths } from '../../mobile/src/services/schema';
 import { type ApiClient, createApiClient, expectOk } from './api';
 import { type Area, offsetCoordinate } from './area';
 import { runJsonCommand } from './commands';
+import type { paths } from '../../mobile/src/services/schema';
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
@@ -98,7 +98,11 @@ interface PastStayOptions {
 }
 
 /** Creates a stay that has ended and returns its booking's id. */
-async function createPastStay(traveller: TestUser, place: { id: string }, options: PastStayOptions) {
+async function createPastStay(
+  traveller: TestUser,
+  place: { id: string },
+  options: PastStayOptions,
+) {
   const { daysSinceCheckOut, travellerStars, hostStars } = options;
   const result = await runJsonCommand<{ booking_id: string }>(
     'create_past_stay',

@@ -6,7 +6,8 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
-const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? path.join(ROOT_DIRECTORY, 'screenshots');
+const OUTPUT_DIRECTORY =
+  process.env.SCREENSHOT_DIRECTORY ?? path.join(ROOT_DIRECTORY, 'screenshots');
 const MAX_SCREENSHOT_ATTEMPTS = 5;
 
 const ALL_VARIANTS = [

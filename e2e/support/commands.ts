@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { MANAGE_SCRIPT, PYTHON } from '../../dev/scripts/environment';
 import { SERVER_ENVIRONMENT } from './settings';
+import { MANAGE_SCRIPT, PYTHON } from '../../dev/scripts/environment';
 
 /** Runs a command of `dev/server/manage.py` on the test database and returns its output. */
 export async function runCommand(...commandArguments: string[]): Promise<string> {

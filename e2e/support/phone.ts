@@ -1,12 +1,12 @@
 import type { Browser, BrowserContextOptions, ConsoleMessage, Page } from '@playwright/test';
 
+import type { Coordinate } from './area';
+import { PREVIEW_URL, RUNNING_PREVIEW_URL, TEST_API_URL } from './settings';
 import {
   API_URL_STORAGE_KEY,
   ROLE_STORAGE_KEY,
   TOKEN_STORAGE_KEY,
 } from '../../dev/preview/storage-keys';
-import type { Coordinate } from './area';
-import { PREVIEW_URL, RUNNING_PREVIEW_URL, TEST_API_URL } from './settings';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 

@@ -4,8 +4,8 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 type CachedQuery = DehydratedState['queries'][number];
 
 // Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes.
-export const MAX_CACHE_LENGTH = 650_000;
-export const MAX_CACHED_PAGE_COUNT = 2;
+const MAX_CACHE_LENGTH = 650_000;
+const MAX_CACHED_PAGE_COUNT = 2;
 
 /** Set this as the `meta` of a query that must outlast all others in a full offline cache. */
 export const ESSENTIAL_QUERY_META = { isEssential: true };

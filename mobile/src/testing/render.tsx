@@ -46,7 +46,9 @@ export function signInAs(user: CurrentUser): void {
 // The router's own renderRouter turns on fake timers, under which msw never answers, and
 // replaces Reanimated with a mock that the sheets cannot use.
 function createRouteContext(routes: Record<string, ComponentType>) {
-  const loadRoute = (file: string) => ({ default: routes[file.slice('./'.length, -'.tsx'.length)] });
+  const loadRoute = (file: string) => ({
+    default: routes[file.slice('./'.length, -'.tsx'.length)],
+  });
   return Object.assign(loadRoute, {
     id: 'test-routes',
     keys: () => Object.keys(routes).map((route) => `./${route}.tsx`),

@@ -6,9 +6,16 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
     email: 'maya@example.com',
     display_name: 'Maya',
     phone: '+351912345678',
+    formatted_phone: '+351 912 345 678',
     country: 'PT',
     currency: 'EUR',
+    currency_exponent: 2,
+    rating_avg: null,
+    rating_count: 0,
+    has_password: true,
+    is_country_locked: false,
     is_profile_complete: true,
+    created_at: '2027-01-05T10:00:00Z',
     ...overrides,
   };
 }

@@ -1,27 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Wordmark } from '@/components/illustrations';
+import { Button, EmptyState, Screen, Spinner } from '@/components/ui';
 import { useCurrentUser } from '@/services/me';
 import { endSession } from '@/services/session';
-import { useTheme } from '@/theme';
 
 /** Shown at launch when there is a token but no cached user, as after an app update. */
 export function AccountLoadingScreen() {
   const { t } = useTranslation('app');
-  const { colors } = useTheme();
   const { isPaused, isError, refetch } = useCurrentUser();
 
   if (!isPaused && !isError) {
     return (
-      <View className="flex-1 items-center justify-center bg-background">
-        <ActivityIndicator size="large" color={colors.accent} aria-label={t('launch.loading')} />
+      <View className="flex-1 items-center justify-center gap-6 bg-background">
+        <Wordmark />
+        <Spinner />
       </View>
     );
   }
 
   return (
-    <Screen contentClassName="justify-center">
+    <Screen>
       {isPaused ? (
         <EmptyState
           illustration="offline"

@@ -8,7 +8,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation('app');
 
   return (
-    <Screen contentClassName="justify-center">
+    <Screen>
       <EmptyState
         illustration="error"
         title={t('crash.title')}

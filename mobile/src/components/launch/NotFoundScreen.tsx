@@ -7,7 +7,7 @@ export function NotFoundScreen() {
   const { t } = useTranslation('app');
 
   return (
-    <Screen contentClassName="justify-center">
+    <Screen>
       <EmptyState
         illustration="search"
         title={t('notFound.title')}
