@@ -147,6 +147,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /badges:
+    get:
+      operationId: get_badges
+      description: Count what waits for the caller, for the tab bar and the bell.
+      tags:
+      - badges
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Badges'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /blocked-users:
+    get:
+      operationId: list_blocked_users
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      tags:
+      - blocked-users
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBlockedUserList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /blocked-users/{id}:
+    put:
+      operationId: block_user
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-users
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: unblock_user
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-users
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /bookings:
     get:
       operationId: list_bookings
@@ -362,6 +455,30 @@ paths:
                 items:
                   $ref: '#/components/schemas/Currency'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /devices:
+    post:
+      operationId: register_device
+      description: Send the caller's pushes to this device until the current session
+        ends.
+      tags:
+      - devices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -747,6 +864,23 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+    delete:
+      operationId: delete_account
+      description: Erase the account. A future or current confirmed booking gives
+        a 409.
+      tags:
+      - me
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /me/password:
     put:
       operationId: change_password
@@ -801,6 +935,101 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedOwnReviewList'
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications:
+    get:
+      operationId: list_notifications
+      description: List the caller's notifications of both roles, newest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        description: The `next` value of the previous page.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/preferences:
+    get:
+      operationId: get_notification_preferences
+      tags:
+      - notifications
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+    patch:
+      operationId: update_notification_preferences
+      description: Change which pushes the caller gets. The inbox, reach and activity
+        are unaffected.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPreferenceChangesRequest'
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
+  /notifications/read:
+    post:
+      operationId: mark_notifications_read
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkNotificationsReadRequest'
+      security:
+      - knoxApiToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1318,6 +1547,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /reports:
+    post:
+      operationId: create_report
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewReportRequest'
+        required: true
+      security:
+      - knoxApiToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /requests:
     get:
       operationId: list_requests
@@ -1713,6 +1968,14 @@ paths:
           minimum: 0
           default: 0
         description: Only messages with a higher sequence.
+      - in: query
+        name: before
+        schema:
+          type: integer
+          maximum: 2147483647
+          minimum: 1
+          default: 2147483647
+        description: Only messages with a lower sequence.
       - name: cursor
         in: query
         required: false
@@ -1959,12 +2222,6 @@ components:
       - privacy_url
       - support_url
       - terms_url
-    ActionEnum:
-      enum:
-      - accept
-      - counter
-      - pass
-      type: string
     AmenityEnum:
       enum:
       - wifi
@@ -1984,6 +2241,12 @@ components:
       - pets_allowed
       - self_check_in
       type: string
+    AnswerActionEnum:
+      enum:
+      - accept
+      - counter
+      - pass
+      type: string
     AnswerBatchRequest:
       type: object
       properties:
@@ -2002,7 +2265,7 @@ components:
           type: string
           format: uuid
         action:
-          $ref: '#/components/schemas/ActionEnum'
+          $ref: '#/components/schemas/AnswerActionEnum'
         counter_minor:
           type: integer
           maximum: 10000000000000
@@ -2012,6 +2275,20 @@ components:
       required:
       - action
       - response_id
+    Badges:
+      type: object
+      properties:
+        new_request_count:
+          type: integer
+        unread_thread_counts:
+          $ref: '#/components/schemas/UnreadThreadCounts'
+        unread_notification_count:
+          type: integer
+          description: At most 100.
+      required:
+      - new_request_count
+      - unread_notification_count
+      - unread_thread_counts
     BlockedDate:
       type: object
       properties:
@@ -2019,10 +2296,31 @@ components:
           type: string
           format: date
         reason:
-          $ref: '#/components/schemas/ReasonEnum'
+          $ref: '#/components/schemas/BlockedDateReasonEnum'
       required:
       - date
       - reason
+    BlockedDateReasonEnum:
+      enum:
+      - host
+      - booking
+      - feed
+      type: string
+    BlockedUser:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        blocked_at:
+          type: string
+          format: date-time
+      required:
+      - blocked_at
+      - display_name
+      - id
     Booking:
       type: object
       description: A booking in a list. It has no private details, so a cached list
@@ -2529,6 +2827,18 @@ components:
       - name
       - url
       - usage
+    DeviceRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+        platform:
+          $ref: '#/components/schemas/PlatformEnum'
+      required:
+      - platform
+      - token
     ErrorDetail:
       type: object
       properties:
@@ -2771,6 +3081,26 @@ components:
           nullable: true
       required:
       - city
+    KindEnum:
+      enum:
+      - request_received
+      - request_booked_elsewhere
+      - request_cancelled
+      - request_expired
+      - offer_accepted
+      - offer_countered
+      - offer_declined
+      - offer_withdrawn
+      - place_unavailable
+      - booking_confirmed
+      - booking_cancelled
+      - calendar_conflict
+      - message_received
+      - review_requested
+      - review_received
+      - review_reminder
+      - review_published
+      type: string
     LastErrorEnum:
       enum:
       - unreachable
@@ -2811,6 +3141,13 @@ components:
           type: string
           minLength: 1
           maxLength: 256
+    MarkNotificationsReadRequest:
+      type: object
+      properties:
+        newest_id:
+          type: string
+          format: uuid
+          description: Notifications newer than this one stay unread.
     Message:
       type: object
       properties:
@@ -2871,6 +3208,162 @@ components:
       - body
       - created_at
       - sender_id
+    NewReportReasonEnum:
+      enum:
+      - scam
+      - abuse
+      - misleading
+      - unsafe
+      - other
+      type: string
+    NewReportRequest:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        target_id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/NewReportReasonEnum'
+        details:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
+      - target_id
+      - target_type
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/KindEnum'
+        role:
+          allOf:
+          - $ref: '#/components/schemas/RoleEnum'
+          description: The recipient's side in the request.
+        request_id:
+          type: string
+          format: uuid
+        response_id:
+          type: string
+          format: uuid
+          nullable: true
+        booking_id:
+          type: string
+          format: uuid
+          nullable: true
+        place_count:
+          type: integer
+          description: The places concerned; one of them is named.
+        created_at:
+          type: string
+          format: date-time
+        read_at:
+          type: string
+          format: date-time
+          nullable: true
+        subject:
+          $ref: '#/components/schemas/NotificationSubject'
+      required:
+      - booking_id
+      - created_at
+      - id
+      - kind
+      - place_count
+      - read_at
+      - request_id
+      - response_id
+      - role
+      - subject
+    NotificationPreferences:
+      type: object
+      properties:
+        push_new_requests:
+          type: boolean
+        push_offers:
+          type: boolean
+        push_bookings:
+          type: boolean
+        push_messages:
+          type: boolean
+        push_reviews:
+          type: boolean
+        quiet_hours_enabled:
+          type: boolean
+        quiet_hours_start:
+          type: string
+          format: time
+        quiet_hours_end:
+          type: string
+          format: time
+        time_zone:
+          type: string
+          description: IANA name of the quiet hours' zone.
+        minimum_budget_minor:
+          type: integer
+          maximum: 10000000000000
+          minimum: 1
+          format: int64
+          nullable: true
+          description: Applies to requests in the account's currency.
+        currency:
+          type: string
+          readOnly: true
+        currency_exponent:
+          type: integer
+          readOnly: true
+      required:
+      - currency
+      - currency_exponent
+      - minimum_budget_minor
+      - push_bookings
+      - push_messages
+      - push_new_requests
+      - push_offers
+      - push_reviews
+      - quiet_hours_enabled
+      - quiet_hours_end
+      - quiet_hours_start
+      - time_zone
+    NotificationSubject:
+      type: object
+      description: The facts from which the app words a notification.
+      properties:
+        traveller_name:
+          type: string
+        place_name:
+          type: string
+          nullable: true
+        city_name:
+          type: string
+          description: Empty when no city is near the pin.
+        check_in:
+          type: string
+          format: date
+        check_out:
+          type: string
+          format: date
+        nightly_minor:
+          type: integer
+          description: The offer's price, else the budget.
+        currency:
+          type: string
+        currency_exponent:
+          type: integer
+          readOnly: true
+      required:
+      - check_in
+      - check_out
+      - city_name
+      - currency
+      - currency_exponent
+      - nightly_minor
+      - place_name
+      - traveller_name
     NullEnum:
       enum:
       - null
@@ -3149,6 +3642,19 @@ components:
       - stars
       - subject
       - written_at
+    PaginatedBlockedUserList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/BlockedUser'
+        next:
+          type: string
+          nullable: true
     PaginatedBookingSummaryList:
       type: object
       required:
@@ -3206,6 +3712,19 @@ components:
           type: boolean
           description: 'True while a booking is confirmed. When it turns false, discard
             the messages fetched earlier: they may hold contacts that are now masked.'
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
     PaginatedOfferList:
       type: object
       required:
@@ -3395,6 +3914,38 @@ components:
           format: time
         active:
           type: boolean
+    PatchedPreferenceChangesRequest:
+      type: object
+      properties:
+        push_new_requests:
+          type: boolean
+        push_offers:
+          type: boolean
+        push_bookings:
+          type: boolean
+        push_messages:
+          type: boolean
+        push_reviews:
+          type: boolean
+        quiet_hours_enabled:
+          type: boolean
+        quiet_hours_start:
+          type: string
+          format: time
+        quiet_hours_end:
+          type: string
+          format: time
+        time_zone:
+          type: string
+          minLength: 1
+          description: IANA name of the quiet hours' zone.
+        minimum_budget_minor:
+          type: integer
+          maximum: 10000000000000
+          minimum: 1
+          format: int64
+          nullable: true
+          description: Applies to requests in the account's currency.
     PatchedProfileRequest:
       type: object
       properties:
@@ -3735,6 +4286,11 @@ components:
       - hotel_room
       - cabin
       type: string
+    PlatformEnum:
+      enum:
+      - ios
+      - android
+      type: string
     PriceGuide:
       type: object
       properties:
@@ -3887,12 +4443,18 @@ components:
           minimum: 1
       required:
       - sequence
-    ReasonEnum:
-      enum:
-      - host
-      - booking
-      - feed
-      type: string
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - id
     RequestActionEnum:
       enum:
       - cancel
@@ -4399,6 +4961,13 @@ components:
       - lat
       - lng
       - radius_km
+    TargetTypeEnum:
+      enum:
+      - message
+      - review
+      - place
+      - user
+      type: string
     ThreadBooking:
       type: object
       properties:
@@ -4490,6 +5059,16 @@ components:
       - response_state
       - traveller
       - unread_count
+    UnreadThreadCounts:
+      type: object
+      properties:
+        traveller:
+          type: integer
+        host:
+          type: integer
+      required:
+      - host
+      - traveller
   securitySchemes:
     knoxApiToken:
       type: http
