@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { ActionBar, BackHeader, Button, FormTextField, Screen, Text } from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { openExternalLink } from '@/lib/external-links';
+import { useAbout } from '@/services/account';
+import { useSignUp } from '@/services/auth';
+import { showFormError } from '@/services/error-messages';
+
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './credential-input-props';
+import {
+  buildEmailSchema,
+  buildNewPasswordSchema,
+  MIN_PASSWORD_LENGTH,
+} from './credential-schemas';
+import { FormIntro } from './FormIntro';
+
+function LegalLink({ label, url }: { label: string; url: string | null }) {
+  if (!url) return null;
+  return (
+    <Button
+      role="link"
+      variant="link"
+      size="medium"
+      label={label}
+      onPress={() => openExternalLink(url)}
+    />
+  );
+}
+
+function LegalLinks() {
+  const { t } = useTranslation('auth');
+  const { data: about } = useAbout();
+  if (!about) return null;
+  return (
+    <View className="mt-auto pt-4">
+      {about.terms_url && (
+        <Text variant="caption" color="muted" className="text-center">
+          {t('signUp.agreement')}
+        </Text>
+      )}
+      <View className="-mb-3 flex-row flex-wrap justify-center">
+        <LegalLink label={t('signUp.terms')} url={about.terms_url} />
+        <LegalLink label={t('signUp.privacy')} url={about.privacy_url} />
+      </View>
+    </View>
+  );
+}
+
+export function SignUpScreen() {
+  const { t } = useTranslation('auth');
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const isOnline = useIsOnline();
+  const signUp = useSignUp();
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ email: buildEmailSchema(t), password: buildNewPasswordSchema(t) }),
+    ),
+    defaultValues: { email, password: '' },
+  });
+
+  const submitCredentials = form.handleSubmit((credentials) => {
+    if (!isOnline || signUp.isPending) return;
+    signUp.mutate(credentials, { onError: (error) => showFormError(error, form) });
+  });
+
+  return (
+    <Screen
+      header={<BackHeader />}
+      contentClassName="gap-4"
+      footer={
+        <ActionBar offlineNote={t('signUp.offline')}>
+          <Button
+            label={t('signUp.submit')}
+            loading={signUp.isPending}
+            disabled={!isOnline}
+            onPress={() => submitCredentials()}
+          />
+        </ActionBar>
+      }
+    >
+      <FormIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        label={t('fields.email')}
+        placeholder={t('fields.emailPlaceholder')}
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormTextField
+        {...PASSWORD_INPUT_PROPS}
+        control={form.control}
+        name="password"
+        label={t('fields.password')}
+        hint={t('fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        returnKeyType="go"
+        onSubmitEditing={() => submitCredentials()}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { getLocales } from 'expo-localization';
+import Smile from 'lucide-react-native/icons/smile';
+import { useTranslation } from 'react-i18next';
+
+import { FormIntro } from '@/components/auth/FormIntro';
+import { ActionBar, Button, Screen } from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useSignOut } from '@/services/auth';
+
+import { ProfileFields } from './ProfileFields';
+import { useProfileForm } from './use-profile-form';
+
+export function ProfileSetupScreen() {
+  const { t } = useTranslation('profile');
+  const isOnline = useIsOnline();
+  const signOut = useSignOut();
+  const { form, submitProfile, isSaving } = useProfileForm({
+    display_name: '',
+    country: getLocales()[0].regionCode ?? '',
+    phone: '',
+  });
+
+  return (
+    <Screen
+      contentClassName="gap-4 pt-5"
+      footer={
+        <ActionBar offlineNote={t('offline')}>
+          <Button
+            label={t('setup.submit')}
+            loading={isSaving}
+            disabled={!isOnline}
+            onPress={() => submitProfile()}
+          />
+        </ActionBar>
+      }
+    >
+      <FormIntro icon={Smile} title={t('setup.title')} message={t('setup.message')} />
+      <ProfileFields form={form} onSubmit={() => submitProfile()} />
+      <Button
+        variant="ghost"
+        size="medium"
+        label={t('setup.otherAccount')}
+        onPress={() => signOut.mutate()}
+        className="-mb-3 mt-auto self-center"
+      />
+    </Screen>
+  );
+}
