@@ -51,3 +51,6 @@ export const AMENITY_ICONS = {
 
 export type PlaceType = keyof typeof PLACE_TYPE_ICONS;
 export type Amenity = keyof typeof AMENITY_ICONS;
+
+export const PLACE_TYPES = Object.keys(PLACE_TYPE_ICONS) as PlaceType[];
+export const AMENITIES = Object.keys(AMENITY_ICONS) as Amenity[];

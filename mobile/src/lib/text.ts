@@ -9,6 +9,11 @@ export function formatCount(count: number): string {
   return count.toLocaleString('en');
 }
 
+/** Returns the options of a plural string that shows `{{formattedCount}}`. */
+export function getCountOptions(count: number) {
+  return { count, formattedCount: formatCount(count) };
+}
+
 export function formatDistance(distanceKm: number): string {
   return t('common:distance', { distance: Number(distanceKm.toFixed(1)) });
 }

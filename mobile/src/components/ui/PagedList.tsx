@@ -1,25 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
-import { Button } from './Button';
-import { QueryFallback, type QueryState } from './QueryBoundary';
+import { PageStatus, type PagedQueryState } from './PageStatus';
+import { QueryFallback } from './QueryBoundary';
 import { RowEntrance } from './RowEntrance';
-import { Spinner } from './Spinner';
-import { Text } from './Text';
 import { useBottomClearance } from './use-bottom-clearance';
 import { useRefreshControl } from './use-refresh-control';
-
-/** The part of a TanStack infinite query result that the list needs. */
-export interface PagedQueryState extends QueryState<unknown> {
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: (options?: { cancelRefetch?: boolean }) => Promise<unknown>;
-}
 
 interface PagedListProps<Item> {
   query: PagedQueryState;
@@ -35,29 +24,6 @@ interface PagedListProps<Item> {
   /** Replaces `query.refetch` when a pull must refresh more than the list. */
   onRefresh?: () => Promise<unknown>;
   testID?: string;
-}
-
-function NextPageStatus({ query }: { query: PagedQueryState }) {
-  const { t } = useTranslation('common');
-  if (query.isFetchingNextPage) {
-    return (
-      <View className="py-4">
-        <Spinner />
-      </View>
-    );
-  }
-  if (!query.isFetchNextPageError) return null;
-  return (
-    <View className="flex-row flex-wrap items-center justify-center">
-      <Text color="muted">{t('loadError.nextPage')}</Text>
-      <Button
-        variant="link"
-        size="medium"
-        label={t('actions.retry')}
-        onPress={() => query.fetchNextPage()}
-      />
-    </View>
-  );
 }
 
 /** A virtualised list with pull to refresh, paging, and loading, error and empty states. */
@@ -125,7 +91,7 @@ export function PagedList<Item>({
       ListHeaderComponent={headerView}
       ListFooterComponent={
         <>
-          <NextPageStatus query={query} />
+          {(query.isFetchingNextPage || query.isFetchNextPageError) && <PageStatus query={query} />}
           {footer}
         </>
       }

@@ -1,14 +1,15 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { mergeClassNames } from '@/lib/class-names';
-import { spacing } from '@/theme';
+import { motion, spacing } from '@/theme';
 
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomClearance } from './use-bottom-clearance';
@@ -16,6 +17,12 @@ import { useRefreshControl } from './use-refresh-control';
 
 // Leaves room under a focused input for its error or hint.
 const FOCUSED_INPUT_MARGIN = 56;
+const HEADER_BACKDROP_SCROLL_OFFSET = 120;
+
+const styles = StyleSheet.create({
+  floatingHeader: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
+});
 
 interface BodyProps extends PropsWithChildren {
   /** Stays at the bottom, above the keyboard. Usually an `ActionBar`. */
@@ -24,13 +31,14 @@ interface BodyProps extends PropsWithChildren {
   /** False removes the screen margin and the gap between children. */
   padded?: boolean;
   contentClassName?: string;
+  onScroll?: (offsetY: number) => void;
 }
 
-interface ScreenProps extends BodyProps {
+interface ScreenProps extends Omit<BodyProps, 'onScroll'> {
   header?: ReactNode;
   /** False for a list, map or thread, which fills the screen and scrolls on its own. */
   scroll?: boolean;
-  /** Lets the content run under the status bar. */
+  /** Lets the content run under the status bar and the header. */
   bleedTop?: boolean;
 }
 
@@ -39,6 +47,7 @@ function ScrollingBody({
   onRefresh,
   padded = true,
   contentClassName,
+  onScroll,
   children,
 }: BodyProps) {
   const insets = useSafeAreaInsets();
@@ -53,6 +62,7 @@ function ScrollingBody({
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
+        onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
         style={{ flex: 1 }}
         contentContainerStyle={{
           flexGrow: 1,
@@ -89,24 +99,46 @@ function FixedBody({ footer, contentClassName, children }: BodyProps) {
   );
 }
 
+function FloatingHeader({ hasBackdrop, children }: PropsWithChildren<{ hasBackdrop: boolean }>) {
+  const insets = useSafeAreaInsets();
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(hasBackdrop ? 1 : 0, motion.base),
+  }));
+  // Without a header, the screen has placed its own buttons there, and the banner goes below them.
+  const bannerOffset = children ? 0 : spacing.touchTarget + spacing.rowGap;
+  return (
+    <View style={styles.floatingHeader}>
+      <View style={[styles.passThrough, { paddingTop: insets.top }]}>
+        <View className="pointer-events-none absolute inset-0">
+          <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+            <View className="flex-1 border-b border-border bg-background" />
+          </Animated.View>
+        </View>
+        {children}
+      </View>
+      <View className="pointer-events-none" style={{ paddingTop: bannerOffset }}>
+        <OfflineBanner />
+      </View>
+    </View>
+  );
+}
+
 /** The frame of every screen: safe areas, offline banner, keyboard, refresh and tab bar clearance. */
 export function Screen({ header, scroll = true, bleedTop = false, ...bodyProps }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const Body = scroll ? ScrollingBody : FixedBody;
+
+  function trackScroll(offsetY: number) {
+    setIsScrolled(offsetY > HEADER_BACKDROP_SCROLL_OFFSET);
+  }
+
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: bleedTop ? 0 : insets.top }}>
       {!bleedTop && <OfflineBanner />}
-      {header}
-      <Body {...bodyProps} />
-      {bleedTop && (
-        // Sits under the row of floating buttons that such a screen has.
-        <View
-          className="pointer-events-none absolute inset-x-0"
-          style={{ top: insets.top + spacing.touchTarget + spacing.rowGap }}
-        >
-          <OfflineBanner />
-        </View>
-      )}
+      {!bleedTop && header}
+      <Body {...bodyProps} onScroll={bleedTop ? trackScroll : undefined} />
+      {bleedTop && <FloatingHeader hasBackdrop={isScrolled}>{header}</FloatingHeader>}
     </View>
   );
 }

@@ -25,6 +25,7 @@ export { OfflineNote } from './OfflineNote';
 export { OptionCard } from './OptionCard';
 export { OptionSheet, type SheetOption } from './OptionSheet';
 export { PagedList } from './PagedList';
+export { PageStatus } from './PageStatus';
 export { QueryBoundary, QueryFallback } from './QueryBoundary';
 export { Rating, Stars } from './Rating';
 export { RowEntrance } from './RowEntrance';

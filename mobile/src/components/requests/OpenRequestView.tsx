@@ -1,0 +1,113 @@
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { OfferCard } from '@/components/offers/OfferCard';
+import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
+import { EmptyState, IconText, OfflineNote, PagedList, SkeletonList } from '@/components/ui';
+import { useRepostRequest } from '@/hooks/use-repost-request';
+import { getCountOptions } from '@/lib/text';
+import { flattenPages } from '@/services/pagination';
+import { useRequestResponses, type Offer } from '@/services/responses';
+
+import { OfferControls, type OfferFilters } from './OfferControls';
+import type { RequestProps } from './request-text';
+import { CancelRequestButton, RequestStatusCard } from './RequestStatusCard';
+import { ResponseFold } from './ResponseFold';
+
+function WaitingState({ request }: RequestProps) {
+  const { t } = useTranslation(['requests', 'common']);
+  const repostRequest = useRepostRequest();
+  const { counts, reach_count: reachCount } = request;
+
+  if (counts.passed_count + counts.closed_count >= reachCount) {
+    return (
+      <EmptyState
+        illustration="search"
+        title={t('waiting.noOffersTitle')}
+        message={t('waiting.allAnsweredMessage')}
+        action={{ label: t('common:actions.postAgain'), onPress: () => repostRequest(request.id) }}
+      />
+    );
+  }
+  const hadOffers = counts.received_offer_count > 0;
+  return (
+    <EmptyState
+      illustration="waiting"
+      title={
+        hadOffers ? t('waiting.noOffersTitle') : t('waiting.sentTitle', getCountOptions(reachCount))
+      }
+      message={t(hadOffers ? 'waiting.noOffersMessage' : 'waiting.sentMessage')}
+    />
+  );
+}
+
+interface OpenRequestViewProps extends RequestProps {
+  onRefresh: () => Promise<unknown>;
+  onBook: (offer: Offer) => void;
+  onDecline: (offer: Offer) => void;
+  onCancel: () => void;
+}
+
+export function OpenRequestView({
+  request,
+  onRefresh,
+  onBook,
+  onDecline,
+  onCancel,
+}: OpenRequestViewProps) {
+  const { t } = useTranslation('requests');
+  const [filters, setFilters] = useState<OfferFilters>({ sort: 'price' });
+  const query = useRequestResponses(request.id, { group: 'offers', ...filters });
+  const hasOffers = request.counts.offer_count > 0;
+
+  const noMatchState = (
+    <EmptyState
+      illustration="search"
+      title={t('list.noMatchTitle')}
+      message={t('list.noMatchMessage')}
+      action={{ label: t('list.showAllTypes'), onPress: () => setFilters({ sort: filters.sort }) }}
+    />
+  );
+
+  return (
+    <PagedList
+      testID="offer-list"
+      query={query}
+      items={flattenPages(query.data)}
+      onRefresh={onRefresh}
+      keyExtractor={(offer) => offer.id}
+      renderItem={(offer) => (
+        <OfferCard
+          offer={offer}
+          request={request}
+          onBook={() => onBook(offer)}
+          onDecline={() => onDecline(offer)}
+        />
+      )}
+      header={
+        <>
+          <RequestStatusCard request={request} onCancel={onCancel} />
+          <ResponseFold request={request} group="questions" isOpenByDefault={!hasOffers} />
+          {hasOffers && <OfferControls request={request} filters={filters} onChange={setFilters} />}
+          <OfflineNote message={t('list.offlineNote')} />
+        </>
+      }
+      skeleton={
+        <SkeletonList count={2}>
+          <PictureCardSkeleton />
+        </SkeletonList>
+      }
+      empty={hasOffers && filters.place_type ? noMatchState : <WaitingState request={request} />}
+      footer={
+        <View className="gap-3">
+          {hasOffers && <IconText icon={Info} text={t('list.datesNotHeld')} />}
+          <ResponseFold request={request} group="closed" isOpenByDefault={!hasOffers} />
+          <ResponseFold request={request} group="passed" />
+          <CancelRequestButton onPress={onCancel} />
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { t } from 'i18next';
+
+import { formatDateRange } from '@/lib/dates';
+import type { StayRequest } from '@/services/requests';
+
+export interface RequestProps {
+  request: StayRequest;
+}
+
+export function getRequestTitle(request: StayRequest): string {
+  return request.city_name || t('requests:untitled');
+}
+
+export function formatRequestDates(request: StayRequest): string {
+  return formatDateRange(request.check_in, request.check_out);
+}
