@@ -1,6 +1,15 @@
-"""Celery: queues, acknowledgement and periodic tasks."""
+"""Celery: queues, acknowledgement and periodic tasks.
+
+The queue `bulk` takes the work that grows with a request's reach, `mail` takes SMTP, and `default`
+the rest. Each has its own workers, so that a fan-out delays neither a message nor a sign-in mail.
+"""
 
 from datetime import timedelta
+
+from config.settings.environment import env
+
+# An outbox event that is undelivered after this long is enqueued again.
+OUTBOX_RETRY_DELAY = timedelta(seconds=env.int("OUTBOX_RETRY_SECONDS", default=30))
 
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_IGNORE_RESULT = True
@@ -8,11 +17,24 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 
+_MINUTE = timedelta(minutes=1)
+_HOUR = timedelta(hours=1)
+
+_PERIODIC_TASKS = [
+    ("staycall.outbox.tasks.retry_undelivered_events", min(OUTBOX_RETRY_DELAY, _MINUTE), "default"),
+    ("staycall.stay_requests.tasks.expire_requests", _MINUTE, "bulk"),
+    ("staycall.bookings.tasks.complete_bookings", _MINUTE, "bulk"),
+    ("staycall.reviews.tasks.publish_due_reviews", _MINUTE, "bulk"),
+    ("staycall.place_management.tasks.enqueue_due_calendar_feeds", _MINUTE, "bulk"),
+    ("staycall.notification_delivery.tasks.check_push_receipts", 5 * _MINUTE, "bulk"),
+    ("staycall.reviews.tasks.send_review_reminders", _HOUR, "bulk"),
+    ("staycall.accounts.tasks.delete_expired_credentials", _HOUR, "bulk"),
+    ("staycall.core.tasks.delete_expired_rate_limit_counters", _HOUR, "bulk"),
+    ("staycall.notifications.tasks.delete_old_notifications", _HOUR, "bulk"),
+    ("staycall.outbox.tasks.delete_old_events", _HOUR, "bulk"),
+]
+
 CELERY_BEAT_SCHEDULE = {
-    task_name: {"task": task_name, "schedule": interval}
-    for task_name, interval in {
-        "staycall.stay_requests.tasks.expire_requests": timedelta(minutes=1),
-        "staycall.bookings.tasks.complete_bookings": timedelta(minutes=1),
-        "staycall.core.tasks.delete_expired_rate_limit_counters": timedelta(hours=1),
-    }.items()
+    task_name: {"task": task_name, "schedule": interval, "options": {"queue": queue}}
+    for task_name, interval, queue in _PERIODIC_TASKS
 }

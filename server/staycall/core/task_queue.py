@@ -7,7 +7,8 @@ from typing import Any
 
 from celery import current_app
 from celery.canvas import Signature
-from django.db import transaction
+from celery.signals import task_postrun
+from django.db import close_old_connections, transaction
 
 logger = logging.getLogger(__name__)
 
@@ -36,3 +37,10 @@ def _publish(task: "Signature[Any]") -> None:
         task.apply_async()
     except Exception as error:
         logger.warning("Task %s was not enqueued: %r", task.task, error)
+
+
+@task_postrun.connect
+def release_connections(task: Any, **kwargs: Any) -> None:
+    """Return a worker's database connection to the pool, as the end of a request does."""
+    if not task.request.is_eager:
+        close_old_connections()

@@ -40,7 +40,7 @@ class EventKind(models.TextChoices):
     # Delivering an event publishes these, so that each call to another service retries alone.
     # booking_id, role (of the recipient), state (the one to report)
     BOOKING_MAIL_REQUESTED = "booking_mail_requested"
-    # recipient_ids, kind, role, request_id, response_id, booking_id, message_id, place_count
+    # recipient_ids, notice
     PUSH_REQUESTED = "push_requested"
     # As PUSH_REQUESTED, for one batch of a push that goes to many users.
     BULK_PUSH_REQUESTED = "bulk_push_requested"
@@ -54,7 +54,9 @@ class OutboxEvent(models.Model):
     created_at = models.DateTimeField(default=timezone.now)
     delivered_at = models.DateTimeField(null=True, blank=True)
     retry_count = models.PositiveSmallIntegerField(default=0)
-    retry_at = models.DateTimeField(help_text="When to enqueue it again if it is undelivered.")
+    retry_at = models.DateTimeField(
+        default=timezone.now, help_text="When to enqueue it again if it is undelivered."
+    )
 
     class Meta:
         indexes = (

@@ -41,13 +41,13 @@ def publish_event(kind: EventKind, /, **payload: Any) -> OutboxEvent:
 
 
 @transaction.atomic
-def process_event_once(event_id: int, process: Callable[[OutboxEvent], None]) -> None:
+def process_event_once(event: OutboxEvent, process: Callable[[OutboxEvent], None]) -> None:
     """Call `process` and mark the event delivered in one transaction.
 
     Do nothing if the event is delivered, or another worker is processing it.
     """
-    undelivered = OutboxEvent.objects.filter(id=event_id, delivered_at=None)
-    if event := undelivered.select_for_update(skip_locked=True).first():
+    undelivered = OutboxEvent.objects.filter(id=event.id, delivered_at=None)
+    if undelivered.select_for_update(skip_locked=True).exists():
         process(event)
         undelivered.update(delivered_at=timezone.now())
 
