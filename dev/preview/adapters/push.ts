@@ -11,7 +11,16 @@ function getDeviceToken(): string {
   return token;
 }
 
-/** Grants permission when asked. A "push-tap" CustomEvent on `window` simulates a tap. */
+function subscribeToWindowEvent<Detail>(name: string, listener: (detail: Detail) => void) {
+  const handleEvent = (event: Event) => listener((event as CustomEvent<Detail>).detail);
+  window.addEventListener(name, handleEvent);
+  return () => window.removeEventListener(name, handleEvent);
+}
+
+/**
+ * Grants permission when asked. On `window`, a "push-tap" CustomEvent simulates a tap and a
+ * "push-message" one an arrival.
+ */
 export const previewPushAdapter: PushAdapter = {
   getPermission: async () =>
     (localStorage.getItem(PERMISSION_KEY) as PushPermission | null) ?? 'undetermined',
@@ -21,13 +30,10 @@ export const previewPushAdapter: PushAdapter = {
     return 'granted';
   },
 
+  openSettings: async () => localStorage.setItem(PERMISSION_KEY, 'granted'),
   getRegistration: async () => ({ token: getDeviceToken(), platform: 'ios' }),
-
-  subscribeToTaps(listener) {
-    const handleTap = (event: Event) => listener((event as CustomEvent).detail);
-    window.addEventListener('push-tap', handleTap);
-    return () => window.removeEventListener('push-tap', handleTap);
-  },
-
+  subscribeToTaps: (listener) => subscribeToWindowEvent('push-tap', listener),
+  subscribeToForegroundMessages: (listener) => subscribeToWindowEvent('push-message', listener),
   setBadgeCount: async () => {},
+  clearDelivered: async () => {},
 };

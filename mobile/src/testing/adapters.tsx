@@ -40,8 +40,11 @@ export function createAdapters(): Adapters {
       getPermission: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
       getRegistration: jest.fn(async () => null),
+      openSettings: jest.fn(async () => {}),
       subscribeToTaps: jest.fn(() => () => {}),
+      subscribeToForegroundMessages: jest.fn(() => () => {}),
       setBadgeCount: jest.fn(async () => {}),
+      clearDelivered: jest.fn(async () => {}),
     },
     tokenStorage: createTokenStorage(),
   };

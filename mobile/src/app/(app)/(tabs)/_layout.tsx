@@ -1,13 +1,22 @@
 import { router, Tabs } from 'expo-router';
 
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
+import { useStartRequest } from '@/hooks/use-start-request';
+import { useBadges } from '@/services/badges';
 import { useRole } from '@/stores/role';
 
 export default function TabsLayout() {
   const role = useRole();
+  const startRequest = useStartRequest();
+  const { data: counts } = useBadges();
+  const badges = {
+    inbox: counts?.new_request_count ?? 0,
+    messages: counts?.unread_thread_counts[role] ?? 0,
+  };
 
   function handleCenterPress() {
-    router.push(role === 'host' ? '/places/new' : '/requests/new/map');
+    if (role === 'host') router.push('/places/new');
+    else startRequest();
   }
 
   // The first available screen is the role's home. The other role's tabs stay routable for links.
@@ -15,7 +24,7 @@ export default function TabsLayout() {
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
-        <FloatingTabBar {...props} role={role} badges={{}} onCenterPress={handleCenterPress} />
+        <FloatingTabBar {...props} role={role} badges={badges} onCenterPress={handleCenterPress} />
       )}
     >
       <Tabs.Protected guard={role === 'traveller'}>

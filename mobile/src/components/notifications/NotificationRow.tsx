@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card, IconTile, Text } from '@/components/ui';
+import { formatRelativeTime } from '@/lib/instants';
+import { joinDetails } from '@/lib/text';
+import type { Notification } from '@/services/notifications';
+
+import { KIND_APPEARANCES } from './notification-appearance';
+import { openTarget } from './notification-target';
+import { formatNotificationDetails, formatNotificationTitle } from './notification-text';
+
+interface NotificationRowProps {
+  notification: Notification;
+  isNew: boolean;
+}
+
+export function NotificationRow({ notification, isNew }: NotificationRowProps) {
+  const { t } = useTranslation('notifications');
+  const title = formatNotificationTitle(notification);
+  const details = formatNotificationDetails(notification);
+  const footnote = joinDetails(
+    formatRelativeTime(notification.created_at),
+    notification.role === 'host' ? t('activity.hosting') : undefined,
+  );
+  const label = joinDetails(isNew ? t('activity.new') : undefined, title, details, footnote);
+
+  return (
+    <Card
+      onPress={() => openTarget(notification)}
+      accessibilityLabel={label}
+      className="flex-row gap-3"
+    >
+      <IconTile {...KIND_APPEARANCES[notification.kind]} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="muted">
+          {details}
+        </Text>
+        <Text variant={isNew ? 'captionStrong' : 'caption'} color={isNew ? 'accent' : 'muted'}>
+          {footnote}
+        </Text>
+      </View>
+      {isNew && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-highlight" />}
+    </Card>
+  );
+}
