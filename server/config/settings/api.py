@@ -25,6 +25,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": True,
     "ENUM_NAME_OVERRIDES": {
         "AmenityEnum": "staycall.places.models.Amenity",
+        "AnswerActionEnum": "staycall.stay_requests.serializers.inbox.ANSWER_ACTIONS",
         "BookingActionEnum": "staycall.bookings.serializers.BookingAction",
         "BookingStateEnum": "staycall.bookings.models.BookingState",
         "PlaceTypeEnum": "staycall.places.models.PlaceType",

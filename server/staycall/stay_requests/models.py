@@ -196,7 +196,6 @@ class InboxEntry(models.Model):
     request = models.ForeignKey(
         StayRequest, models.DO_NOTHING, related_name="inbox_entries", db_constraint=False
     )
-    place_count = models.PositiveSmallIntegerField(help_text="The host's places that matched.")
 
     def __str__(self) -> str:
         return f"{self.request_id} for {self.host_id}"

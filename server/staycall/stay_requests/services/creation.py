@@ -130,10 +130,9 @@ def fan_out_request(request: StayRequest) -> int:
     )
     insert_from_select(
         InboxEntry,
-        responses.exclude(host_id__in=blocked_host_ids),
+        responses.exclude(host_id__in=blocked_host_ids).distinct(),
         request_id=Value(request.id),
         host_id=F("host_id"),
-        place_count=Count("*"),
     )
     return response_count
 

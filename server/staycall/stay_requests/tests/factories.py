@@ -50,7 +50,4 @@ class PlaceResponseFactory(factory.django.DjangoModelFactory):
     @factory.post_generation
     def inbox_entry(self, create, extracted):
         if self.request.state == "open":
-            place_count = self.request.responses.filter(host=self.host).count()
-            InboxEntry.objects.update_or_create(
-                host=self.host, request=self.request, defaults={"place_count": place_count}
-            )
+            InboxEntry.objects.get_or_create(host=self.host, request=self.request)
