@@ -16,7 +16,6 @@ import {
   SkeletonList,
   useBottomClearance,
 } from '@/components/ui';
-import { calculateDistanceKm } from '@/lib/geo';
 import { formatMoney } from '@/lib/money';
 import type { PlaceType } from '@/lib/place-attributes';
 import { flattenPages } from '@/services/pagination';
@@ -37,12 +36,9 @@ function getOfferCoordinate({ place }: Offer) {
 }
 
 function fitCamera(request: StayRequest, offers: Offer[]) {
-  const distancesKm = offers.map((offer) =>
-    calculateDistanceKm(request, getOfferCoordinate(offer)),
-  );
   return {
     center: { lat: request.lat, lng: request.lng },
-    radiusKm: Math.max(MIN_CAMERA_RADIUS_KM, ...distancesKm),
+    radiusKm: Math.max(MIN_CAMERA_RADIUS_KM, ...offers.map((offer) => offer.distance_km)),
   };
 }
 

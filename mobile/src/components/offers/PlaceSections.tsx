@@ -93,9 +93,9 @@ export function PlaceOverview({ response }: SectionProps) {
 }
 
 export function PlaceHost({ response }: SectionProps) {
-  const { t } = useTranslation(['offers', 'common']);
+  const { t } = useTranslation('offers');
   const router = useRouter();
-  const name = response.host.display_name || t('common:deletedUser');
+  const name = response.host.display_name;
   const isOpen = response.allowed_actions.length > 0;
   return (
     <Card padded={false}>
