@@ -1,0 +1,1 @@
+export { GuestReviewsScreen as default } from '@/components/reviews/GuestReviewsScreen';

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ReviewPrompts } from '@/components/reviews/ReviewPrompts';
+import {
+  ChipGroup,
+  EmptyState,
+  PagedList,
+  RowSkeleton,
+  SectionHeader,
+  SkeletonList,
+  type ButtonProps,
+} from '@/components/ui';
+import {
+  useBookings,
+  useBookingsAwaitingReview,
+  type BookingGroup,
+  type BookingSummary,
+} from '@/services/bookings';
+import { flattenPages } from '@/services/pagination';
+import type { Role } from '@/stores/role';
+
+import { isCurrentStay } from './booking-display';
+import { BookingCard, TripCard } from './BookingCard';
+
+const GROUPS: BookingGroup[] = ['confirmed', 'past', 'cancelled'];
+
+interface BookingListProps {
+  role: Role;
+  /** Offered when there is no confirmed booking. */
+  emptyAction?: ButtonProps;
+}
+
+/** Returns the section that starts at `index`. A list without a current stay has no sections. */
+function findSectionStart(index: number, currentStayCount: number) {
+  if (currentStayCount === 0) return null;
+  if (index === 0) return 'current';
+  return index === currentStayCount ? 'upcoming' : null;
+}
+
+/** A traveller's trips or a host's bookings, by group, under the stays that wait for a review. */
+export function BookingList({ role, emptyAction }: BookingListProps) {
+  const { t } = useTranslation('bookings');
+  const [group, setGroup] = useState<BookingGroup>('confirmed');
+  const query = useBookings(role, group);
+  const promptQuery = useBookingsAwaitingReview(role);
+  const bookings = flattenPages(query.data);
+  const currentStayCount = bookings.filter(isCurrentStay).length;
+  const isConfirmed = group === 'confirmed';
+  const promptedBookings = (isConfirmed && promptQuery.data) || [];
+  const ItemCard = role === 'traveller' && isConfirmed ? TripCard : BookingCard;
+
+  function renderBooking(booking: BookingSummary, index: number) {
+    const section = findSectionStart(index, currentStayCount);
+    return (
+      <View className="gap-3">
+        {section && <SectionHeader title={t(`sections.${section}`)} />}
+        <ItemCard booking={booking} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <View className="px-5 pb-1">
+        <ChipGroup
+          options={GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
+          value={group}
+          onChange={setGroup}
+        />
+      </View>
+      <PagedList
+        key={group}
+        query={query}
+        items={bookings}
+        keyExtractor={(booking) => booking.id}
+        renderItem={renderBooking}
+        onRefresh={() => Promise.all([query.refetch(), promptQuery.refetch()])}
+        header={promptedBookings.length > 0 && <ReviewPrompts bookings={promptedBookings} />}
+        skeleton={
+          <SkeletonList count={4}>
+            <RowSkeleton />
+          </SkeletonList>
+        }
+        empty={
+          <EmptyState
+            illustration="trips"
+            title={t(`empty.${role}.${group}.title`)}
+            message={t(`empty.${role}.${group}.message`)}
+            action={isConfirmed ? emptyAction : undefined}
+          />
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { PlacePicture } from '@/components/illustrations';

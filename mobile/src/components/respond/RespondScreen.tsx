@@ -1,0 +1,139 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { canAnswer } from '@/components/inbox/response-outcome';
+import {
+  BackHeader,
+  PagedList,
+  QueryFallback,
+  RowSkeleton,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  SkeletonList,
+} from '@/components/ui';
+import {
+  useHostResponses,
+  useInboxRequest,
+  type HostResponsesQuery,
+  type InboxRequest,
+} from '@/services/inbox';
+import { flattenPages } from '@/services/pagination';
+import { invalidateResources } from '@/services/query-client';
+
+import { createAnswerSchema, EMPTY_ANSWER_FORM } from './answer-form';
+import { AnswerBar } from './AnswerBar';
+import { AnswerOptions } from './AnswerOptions';
+import { ChatButton } from './ChatButton';
+import { OutcomeCard } from './OutcomeCard';
+import { PlaceAnswerCard } from './PlaceAnswerCard';
+import { RequestOverview } from './RequestOverview';
+import { SharedAnswerCard } from './SharedAnswerCard';
+
+function refreshInbox() {
+  return invalidateResources('inbox');
+}
+
+interface RespondFormProps {
+  entry: InboxRequest;
+  responsesQuery: HostResponsesQuery;
+}
+
+function RespondForm({ entry, responsesQuery }: RespondFormProps) {
+  const { t } = useTranslation('inbox');
+  const { request } = entry;
+  const responses = flattenPages(responsesQuery.data);
+  const form = useForm({
+    defaultValues: EMPTY_ANSWER_FORM,
+    resolver: zodResolver(createAnswerSchema(request, responses.filter(canAnswer))),
+  });
+  const footer = <AnswerBar form={form} entry={entry} responses={responses} />;
+  const overview = <RequestOverview entry={entry} responses={responses} />;
+  const [firstResponse] = responses;
+
+  if (entry.place_count === 1 && firstResponse) {
+    const chatLabel = t('respond.chat', { name: entry.traveller.display_name });
+    return (
+      <Screen
+        header={
+          <BackHeader
+            title={t('respond.title')}
+            subtitle={firstResponse.place.name}
+            trailing={<ChatButton response={firstResponse} label={chatLabel} />}
+          />
+        }
+        footer={footer}
+        onRefresh={refreshInbox}
+      >
+        {overview}
+        {canAnswer(firstResponse) ? (
+          <AnswerOptions form={form} request={request} response={firstResponse} />
+        ) : (
+          <OutcomeCard entry={entry} response={firstResponse} />
+        )}
+      </Screen>
+    );
+  }
+
+  const subtitle = t('card.places', { count: entry.place_count });
+  return (
+    <Screen
+      scroll={false}
+      header={<BackHeader title={t('respond.title')} subtitle={subtitle} />}
+      footer={footer}
+    >
+      <PagedList
+        query={responsesQuery}
+        items={responses}
+        keyExtractor={(response) => response.id}
+        renderItem={(response) => (
+          <PlaceAnswerCard form={form} request={request} response={response} />
+        )}
+        onRefresh={refreshInbox}
+        header={
+          <>
+            {overview}
+            {request.state !== 'open' && firstResponse && (
+              <OutcomeCard entry={entry} response={firstResponse} />
+            )}
+            {entry.pending_count > 1 && (
+              <SharedAnswerCard form={form} entry={entry} responsesQuery={responsesQuery} />
+            )}
+            <SectionHeader title={t('respond.yourPlaces')} />
+          </>
+        }
+        skeleton={null}
+        empty={null}
+      />
+    </Screen>
+  );
+}
+
+export function RespondScreen() {
+  const { t } = useTranslation('inbox');
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const entryQuery = useInboxRequest(requestId);
+  const responsesQuery = useHostResponses(requestId);
+
+  if (entryQuery.data && responsesQuery.data) {
+    return <RespondForm key={requestId} entry={entryQuery.data} responsesQuery={responsesQuery} />;
+  }
+  const missingQuery = entryQuery.data ? responsesQuery : entryQuery;
+  return (
+    <Screen header={<BackHeader title={t('respond.title')} />}>
+      <QueryFallback
+        query={{ ...missingQuery, refetch: refreshInbox }}
+        skeleton={
+          <SkeletonList>
+            <Skeleton className="h-40 rounded-card" />
+            <RowSkeleton />
+            <RowSkeleton />
+            <RowSkeleton />
+          </SkeletonList>
+        }
+      />
+    </Screen>
+  );
+}
