@@ -22,6 +22,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   area: async ({}, use, { parallelIndex }) => use(await claimArea(parallelIndex)),
 
   build: ({ area }, use) => use(createBuilders(area)),

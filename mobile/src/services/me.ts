@@ -3,7 +3,6 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useAuthStore } from '@/stores/auth';
 
 import { api, formatAuthorization, unwrap } from './client';
-import { ESSENTIAL_QUERY_META } from './offline-cache-serializer';
 import { queryClient } from './query-client';
 import { queryKeys } from './query-keys';
 import type { paths } from './schema';
@@ -13,7 +12,6 @@ export type CurrentUser = paths['/me']['get']['responses'][200]['content']['appl
 const currentUserQuery = queryOptions({
   queryKey: queryKeys.me,
   queryFn: ({ signal }) => unwrap(api.GET('/me', { signal })),
-  meta: ESSENTIAL_QUERY_META,
 });
 
 /** Returns the query of the signed-in user. Its data is loaded before any signed-in screen. */

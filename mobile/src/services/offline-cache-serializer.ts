@@ -1,14 +1,13 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { queryClient } from './query-client';
+
 type CachedQuery = DehydratedState['queries'][number];
 
 // Android cannot read an AsyncStorage value above 2 MB, and a character takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 650_000;
 const MAX_CACHED_PAGE_COUNT = 2;
-
-/** Set this as the `meta` of a query that must outlast all others in a full offline cache. */
-export const ESSENTIAL_QUERY_META = { isEssential: true };
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
@@ -36,17 +35,24 @@ function toStoredQuery(query: CachedQuery): CachedQuery {
   };
 }
 
-function compareByPriority(first: CachedQuery, second: CachedQuery): number {
-  const getRank = (query: CachedQuery) => (query.meta?.isEssential ? 1 : 0);
-  return getRank(second) - getRank(first) || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
-}
-
-/** Serializes the essential queries, then the most recent ones, up to `MAX_CACHE_LENGTH`. */
+/**
+ * Serializes as many queries as fit in `MAX_CACHE_LENGTH`. Those in use, which include the user
+ * and the confirmed stays, come first, smallest first. The rest follow, most recent first.
+ */
 export function serializeCache(client: PersistedClient): string {
+  const entries = client.clientState.queries.map(toStoredQuery).map((query) => ({
+    query,
+    length: JSON.stringify(query).length,
+    isInUse: queryClient.getQueryCache().get(query.queryHash)?.isActive() ?? false,
+  }));
+  const usedEntries = entries.filter(({ isInUse }) => isInUse).sort((a, b) => a.length - b.length);
+  const unusedEntries = entries
+    .filter(({ isInUse }) => !isInUse)
+    .sort((a, b) => b.query.state.dataUpdatedAt - a.query.state.dataUpdatedAt);
+
   const queries: CachedQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
-  for (const query of client.clientState.queries.map(toStoredQuery).sort(compareByPriority)) {
-    const { length } = JSON.stringify(query);
+  for (const { query, length } of [...usedEntries, ...unusedEntries]) {
     if (length > remainingLength) continue;
     remainingLength -= length;
     queries.push(query);
