@@ -45,7 +45,7 @@ class MarketplaceMachine(RuleBasedStateMachine):
             complete_due_bookings()
 
     @invariant()
-    def check_invariants(self):
+    def verify_database(self):
         assert_invariants()
 
 

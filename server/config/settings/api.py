@@ -28,6 +28,8 @@ SPECTACULAR_SETTINGS = {
         "AnswerActionEnum": "staycall.stay_requests.serializers.inbox.ANSWER_ACTIONS",
         "BookingActionEnum": "staycall.bookings.serializers.BookingAction",
         "BookingStateEnum": "staycall.bookings.models.BookingState",
+        "DevicePlatformEnum": "staycall.notifications.models.DevicePlatform",
+        "NotificationKindEnum": "staycall.notifications.models.NotificationKind",
         "PlaceTypeEnum": "staycall.places.models.PlaceType",
         "RequestActionEnum": "staycall.stay_requests.serializers.requests.RequestAction",
         "RequestStateEnum": "staycall.stay_requests.models.RequestState",

@@ -1,0 +1,38 @@
+from datetime import timedelta
+from typing import Any
+
+from django.core.management.base import BaseCommand, CommandParser
+from django.db import transaction
+from django.utils import timezone
+
+from staycall.messaging.models import Message, Thread
+
+MESSAGE_INTERVAL = timedelta(minutes=10)
+
+
+class Command(BaseCommand):
+    help = 'Extends a thread to --count messages, named "Message 2", "Message 3" and so on.'
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--response", required=True, help="A response that has a thread.")
+        parser.add_argument("--count", type=int, required=True)
+
+    @transaction.atomic
+    def handle(self, *arguments: Any, response: str, count: int, **options: Any) -> None:
+        thread = Thread.objects.get(response_id=response)
+        now = timezone.now()
+        thread.messages.update(created_at=now - count * MESSAGE_INTERVAL)
+        messages = Message.objects.bulk_create(
+            Message(
+                thread=thread,
+                sender_id=thread.host_id if sequence % 2 else thread.traveller_id,
+                sequence=sequence,
+                body=f"Message {sequence}",
+                created_at=now - (count - sequence) * MESSAGE_INTERVAL,
+            )
+            for sequence in range(thread.last_sequence + 1, count + 1)
+        )
+        thread.last_message = messages[-1]
+        thread.last_message_at = now
+        thread.last_sequence = thread.host_read_sequence = thread.traveller_read_sequence = count
+        thread.save()
