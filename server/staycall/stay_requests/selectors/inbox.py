@@ -50,7 +50,7 @@ _STATUS_FILTERS: dict[str | None, Q] = {
 _ORDERINGS: dict[str, tuple[str, ...]] = {
     InboxSort.NEWEST: ("-created_at", "-id"),
     # Amounts are never converted, so each currency is sorted apart, the host's own first.
-    InboxSort.BUDGET: ("has_foreign_currency", "currency", "-budget_minor", "id"),
+    InboxSort.BUDGET: ("currency_rank", "currency", "-budget_minor", "id"),
     InboxSort.CHECK_IN: ("check_in", "id"),
 }
 
@@ -73,7 +73,7 @@ def list_inbox_requests(
     responses = _filter_host_responses(host, place_id).filter(_STATUS_FILTERS[status])
     return (
         _filter_open_requests(host, responses)
-        .annotate(has_foreign_currency=~Q(currency=host.currency))
+        .annotate(currency_rank=Case(When(currency=host.currency, then=0), default=1))
         .select_related("traveller")
         .order_by(*_ORDERINGS[sort])
     )

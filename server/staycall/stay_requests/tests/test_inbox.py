@@ -1,0 +1,217 @@
+from datetime import date, timedelta
+
+import pytest
+
+from staycall.accounts.tests.factories import UserFactory
+from staycall.messaging.tests.factories import send_as_traveller
+from staycall.places.tests.factories import LISBON, PlaceFactory
+from staycall.stay_requests.selectors.inbox import count_new_requests
+from staycall.stay_requests.services.closing import cancel_request
+from staycall.stay_requests.tests.factories import PlaceResponseFactory, StayRequestFactory
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.fixture
+def client(create_client, host):
+    return create_client(host)
+
+
+@pytest.fixture
+def create_response(host):
+    return lambda **fields: PlaceResponseFactory(**{"place__host": host, **fields})
+
+
+@pytest.fixture
+def list_inbox(client):
+    return lambda **query: client.get("/inbox", query).json()["results"]
+
+
+@pytest.fixture
+def list_budgets(list_inbox):
+    return lambda **query: [entry["request"]["budget_minor"] for entry in list_inbox(**query)]
+
+
+def test_groups_the_hosts_places_under_one_request(list_inbox, create_response):
+    request = StayRequestFactory()
+    for state in ["pending", "pending", "accepted", "passed"]:
+        create_response(request=request, state=state)
+    PlaceResponseFactory(request=request)
+
+    [entry] = list_inbox()
+
+    assert (entry["place_count"], entry["pending_count"], entry["offer_count"]) == (4, 2, 1)
+
+
+def test_a_card_lists_ten_responses_with_the_unread_one_first(list_inbox, create_response):
+    request = StayRequestFactory()
+    for _ in range(12):
+        create_response(request=request)
+    send_as_traveller(create_response(request=request, state="accepted"))
+
+    [entry] = list_inbox()
+
+    assert entry["place_count"] == 13
+    assert [response["unread_count"] for response in entry["responses"]] == [1] + [0] * 9
+
+
+def test_gives_a_rounded_distance(list_inbox, create_response):
+    create_response(request__lat=LISBON["lat"] + 0.012)
+
+    assert list_inbox()[0]["responses"][0]["distance_km"] == 1.5
+
+
+@pytest.mark.parametrize("path", ["/inbox", "/inbox/{id}", "/inbox/{id}/responses"])
+def test_never_gives_the_pin_or_the_travellers_contacts(client, create_response, path):
+    traveller = UserFactory(email="maya@example.com", phone="+351912345678")
+    response = create_response(request__traveller=traveller, request__lat=38.72345)
+
+    text = client.get(path.format(id=response.request_id)).content.decode()
+
+    assert str(response.id) in text
+    assert [value for value in ["38.72345", "maya@", "912345678"] if value in text] == []
+
+
+@pytest.mark.parametrize(
+    ("status", "expected"), [("new", [1000, 3000]), ("answered", [2000, 3000])]
+)
+def test_filters_by_status(list_budgets, create_response, status, expected):
+    create_response(request__budget_minor=1000)
+    create_response(request__budget_minor=2000, state="passed")
+    partly_answered = create_response(request__budget_minor=3000).request
+    create_response(request=partly_answered, state="accepted")
+    create_response(request__budget_minor=4000, state="withdrawn", responded_at=None)
+
+    assert sorted(list_budgets(status=status)) == expected
+
+
+def test_filters_by_place(list_inbox, create_response):
+    response = create_response(place__name="Garden Studio")
+    create_response(request=response.request)
+    create_response()
+
+    [entry] = list_inbox(place_id=response.place_id)
+
+    assert [item["place"]["name"] for item in entry["responses"]] == ["Garden Studio"]
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected"),
+    [
+        ("newest", [6000, 9000, 7000]),
+        ("budget", [9000, 7000, 6000]),
+        ("check_in", [7000, 6000, 9000]),
+    ],
+)
+def test_sorts(list_budgets, create_response, clock, sort, expected):
+    for budget_minor, day in [(7000, 1), (9000, 20), (6000, 10)]:
+        create_response(request__budget_minor=budget_minor, request__check_in=date(2027, 7, day))
+        clock.shift(timedelta(minutes=1))
+
+    assert list_budgets(sort=sort) == expected
+
+
+def test_sorts_budgets_in_other_currencies_after_the_hosts_own(list_budgets, create_response):
+    create_response(request__budget_minor=900_000, request__currency="CZK")
+    create_response(request__budget_minor=8500)
+
+    assert list_budgets(sort="budget") == [8500, 900_000]
+
+
+@pytest.mark.parametrize("sort", ["newest", "budget", "check_in"])
+def test_paging_through_ties_returns_each_request_once(client, host, traveller, sort):
+    PlaceResponseFactory.create_batch(
+        25, place=PlaceFactory(host=host), request__traveller=traveller
+    )
+
+    first_page = client.get("/inbox", {"sort": sort}).json()
+    last_page = client.get("/inbox", {"sort": sort, "cursor": first_page["next"]}).json()
+
+    request_ids = [entry["request_id"] for entry in first_page["results"] + last_page["results"]]
+    assert (len(request_ids), len(set(request_ids)), last_page["next"]) == (25, 25, None)
+
+
+def test_an_unstored_expiry_removes_the_request(list_inbox, create_response, clock):
+    clock.move_to(create_response().request.expires_at)
+
+    assert list_inbox() == []
+
+
+def test_the_new_count_has_each_waiting_request_once(create_response, host):
+    create_response(request=create_response().request)
+    create_response(state="accepted")
+
+    assert count_new_requests(host) == 1
+
+
+def test_the_new_count_drops_when_a_request_expires_unread(create_response, host, clock):
+    clock.move_to(create_response().request.expires_at)
+
+    assert count_new_requests(host) == 0
+
+
+def test_a_closed_request_leaves_the_list_but_still_opens(client, list_inbox, create_response):
+    request = create_response().request
+    cancel_request(traveller=request.traveller, request_id=request.id)
+
+    entry = client.get(f"/inbox/{request.id}").json()
+
+    assert list_inbox() == []
+    assert entry["responses"][0]["close_reason"] == "request_cancelled"
+
+
+@pytest.mark.parametrize("suffix", ["", "/responses"])
+def test_a_request_that_reached_other_hosts_answers_404(client, suffix):
+    assert client.get(f"/inbox/{PlaceResponseFactory().request_id}{suffix}").status_code == 404
+
+
+def test_lists_pending_responses_first_then_by_name(client, create_response):
+    request = StayRequestFactory()
+    for name, state in [("A", "passed"), ("B", "accepted"), ("D", "pending"), ("C", "pending")]:
+        create_response(request=request, place__name=name, state=state)
+
+    results = client.get(f"/inbox/{request.id}/responses").json()["results"]
+
+    assert [response["place"]["name"] for response in results] == ["C", "D", "B", "A"]
+
+
+def test_gives_the_places_last_counter_in_the_requests_currency(client, host, clock):
+    place = PlaceFactory(host=host)
+    for counter_minor, currency in [(9000, "EUR"), (9500, "EUR"), (12_000, "USD")]:
+        PlaceResponseFactory(
+            place=place, state="countered", counter_minor=counter_minor, request__currency=currency
+        )
+        clock.shift(timedelta(minutes=1))
+    request_id = PlaceResponseFactory(place=place).request_id
+
+    [response] = client.get(f"/inbox/{request_id}/responses").json()["results"]
+
+    assert response["last_counter_minor"] == 9500
+
+
+def test_lists_the_hosts_places_for_the_filter(client, host):
+    PlaceFactory(host=host, name="Loft")
+    PlaceFactory(host=host, name="Attic", active=False)
+    PlaceFactory(host=host, name="Deleted", active=False, deleted_at=host.created_at)
+    PlaceFactory(name="Another host's")
+
+    assert [place["name"] for place in client.get("/inbox/places").json()] == ["Attic", "Loft"]
+
+
+@pytest.mark.parametrize("row_count", [1, 6])
+def test_the_list_takes_five_queries(list_inbox, host, django_assert_num_queries, row_count):
+    places = PlaceFactory.create_batch(row_count, host=host)
+    for request in StayRequestFactory.create_batch(row_count):
+        for place in places:
+            PlaceResponseFactory(request=request, place=place)
+
+    with django_assert_num_queries(5):
+        list_inbox()
+
+
+def test_the_response_list_takes_three_queries(client, host, django_assert_num_queries):
+    request = StayRequestFactory()
+    PlaceResponseFactory.create_batch(6, request=request, place__host=host)
+
+    with django_assert_num_queries(3):
+        client.get(f"/inbox/{request.id}/responses")
