@@ -148,7 +148,7 @@ export function FloatingTabBar({
       <View
         role="tablist"
         className="flex-row rounded-tab-bar border border-border bg-card px-1"
-        style={[shadows.floating, { height: TAB_BAR_HEIGHT }]}
+        style={{ ...shadows.floating, height: TAB_BAR_HEIGHT }}
       >
         {leadingTabs.map(renderTab)}
         <View style={{ width: CENTER_ACTION_SIZE }} />

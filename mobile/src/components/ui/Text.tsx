@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
 import { typography } from '@/theme';
@@ -41,7 +41,8 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       className={mergeClassNames(COLOR_CLASS_NAMES[color], className)}
-      style={[typography[variant], style]}
+      // NativeWind appends to a style array in place, and React Compiler reuses it between renders.
+      style={StyleSheet.flatten([typography[variant], style])}
       {...textProps}
     />
   );
