@@ -1,0 +1,1 @@
+export { CalendarSyncScreen as default } from '@/components/calendar-sync/CalendarSyncScreen';

@@ -1,0 +1,1 @@
+export { PlaceCalendarScreen as default } from '@/components/place-calendar/PlaceCalendarScreen';

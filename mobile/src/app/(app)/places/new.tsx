@@ -1,0 +1,1 @@
+export { PlaceEditor as default } from '@/components/place-editor/PlaceEditor';

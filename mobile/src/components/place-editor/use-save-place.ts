@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toast } from '@/lib/toast';
+import { showFormError } from '@/services/error-messages';
+import {
+  cachePlace,
+  createPlace,
+  invalidatePlaceData,
+  updatePlace,
+  type OwnPlace,
+} from '@/services/places';
+import { haptics } from '@/theme';
+
+import {
+  buildPlaceInput,
+  getChanges,
+  getFormValues,
+  type PlaceForm,
+  type PlaceFormOutput,
+} from './place-form';
+import type { PhotoDrafts } from './use-photo-drafts';
+
+interface SaveOptions {
+  /** Undefined for a new place. */
+  placeId: string | undefined;
+  form: PlaceForm;
+  photos: PhotoDrafts;
+  /** Called once the fields and every photo are stored. */
+  onSaved: (place: OwnPlace) => void;
+}
+
+export function useSavePlace({ placeId, form, photos, onSaved }: SaveOptions) {
+  const { t } = useTranslation('places');
+  // A new place exists before its photos do. A retry must update it, not create another.
+  const [storedId, setStoredId] = useState(placeId);
+
+  async function savePlace(values: PlaceFormOutput) {
+    const place = storedId
+      ? await updatePlace(storedId, getChanges(values, form.formState.defaultValues ?? {}))
+      : await createPlace(buildPlaceInput(values));
+    setStoredId(place.id);
+    cachePlace(place);
+    form.reset(getFormValues(place));
+    return { place, failedUploadCount: await photos.save(place) };
+  }
+
+  const mutation = useMutation({
+    mutationFn: savePlace,
+    onSuccess: ({ place, failedUploadCount }) => {
+      if (failedUploadCount === 0) {
+        haptics.success();
+        onSaved(place);
+      } else {
+        haptics.warn();
+        toast.error(t('photos.someFailed', { count: failedUploadCount }));
+      }
+    },
+    onError: (error) => {
+      haptics.warn();
+      showFormError(error, form, { lat: 'pin', lng: 'pin' });
+    },
+    onSettled: invalidatePlaceData,
+  });
+
+  return { save: mutation.mutate, isSaving: mutation.isPending, isStored: storedId !== undefined };
+}
