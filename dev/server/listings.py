@@ -3,6 +3,7 @@
 import csv
 from collections import defaultdict
 from dataclasses import asdict, dataclass
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -30,6 +31,9 @@ PLACE_TYPES = {
     "Hotel room": PlaceType.HOTEL_ROOM,
 }
 BATCH_SIZE = 2000
+
+# Called with coordinates rounded to about a kilometre, which most listings share with others.
+_find_city = cache(find_nearest_city)
 
 
 class ListingsError(Exception):
@@ -103,7 +107,7 @@ def load_listings(listings: list[Listing]) -> int:
 
 
 def _build_host(listing: Listing, password_hash: str) -> User:
-    city = find_nearest_city(listing.lat, listing.lng)
+    city = _find_city(round(listing.lat, 2), round(listing.lng, 2))
     country = city.country if city else "PT"
     return User(
         email=get_host_email(listing.host_index),
@@ -125,7 +129,7 @@ def _build_places(host: User, listings: list[Listing]) -> list[Place]:
             **asdict(site), approximate_lat=approximate_lat, approximate_lng=approximate_lng
         )
         published_sites.append(published_site)
-        city = find_nearest_city(site.lat, site.lng)
+        city = _find_city(round(site.lat, 2), round(site.lng, 2))
         place_type = PLACE_TYPES[listing.room_type]
         places.append(
             Place(

@@ -8,7 +8,6 @@ from typing import Any
 
 from asgiref.sync import ThreadSensitiveContext
 from channels.db import database_sync_to_async
-from django.conf import settings
 
 from config import celery_app
 
@@ -20,7 +19,7 @@ TICK_INTERVAL = timedelta(minutes=1)
 def run_periodic_tasks(elapsed: timedelta = timedelta()) -> None:
     """Run each periodic task whose interval divides `elapsed`; by default, all of them."""
     celery_app.loader.import_default_modules()
-    for entry in settings.CELERY_BEAT_SCHEDULE.values():
+    for entry in celery_app.conf.beat_schedule.values():
         if not elapsed % entry["schedule"]:
             celery_app.tasks[entry["task"]].apply()
 

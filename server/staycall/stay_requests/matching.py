@@ -7,7 +7,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Exists, F, Max, OuterRef, Q, QuerySet
-from django.db.models.expressions import Combinable
 from django.db.models.functions import Cos
 from django.db.models.lookups import GreaterThanOrEqual
 
@@ -87,8 +86,11 @@ def _build_match_condition(
     The dot product of two unit vectors is the cosine of the angle between them, so the distance
     test equals the haversine one.
     """
-    is_in_radius = GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km)))
-    condition = Q(is_in_radius, active=True, max_guests__gte=guest_count)
+    condition = Q(
+        GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km))),
+        active=True,
+        max_guests__gte=guest_count,
+    )
     return condition if nights is None else condition & ~Q(blocked_date_ranges__overlap=nights)
 
 
@@ -103,7 +105,7 @@ def _build_bounding_box(center: tuple[float, float, float], radius_km: int) -> Q
     )
 
 
-def _build_dot_product(center: Any) -> Combinable:
+def _build_dot_product(center: Any) -> Any:
     x, y, z = center
     return F("unit_x") * x + F("unit_y") * y + F("unit_z") * z
 
