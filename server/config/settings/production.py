@@ -80,10 +80,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_timeout": 5,
     "max_retries": 0,
 }
-# Workers reconnect without limit. A failed publish is not repeated, since the outbox retries it.
+# A publisher gives up at once, as set above, and a worker reconnects without limit.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_TIME_LIMIT = 15 * 60
-CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = False
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # Celery otherwise closes the connection pool after every task. See `release_connections`.
 CELERY_DB_REUSE_MAX = 10_000
@@ -113,6 +112,7 @@ LOGGING = {
         "django": {"handlers": [], "level": "WARNING"},
         # RequestLoggingMiddleware already logs each 4xx response.
         "django.request": {"level": "ERROR"},
+        "celery.apps.worker": {"level": "INFO"},
         "urllib3": {"level": "ERROR"},
         "uvicorn": {"handlers": [], "propagate": True},
         "uvicorn.error": {"level": "WARNING"},

@@ -1,0 +1,1 @@
+"""The production processes on loopback, for the integration tests and the benchmarks."""
