@@ -12,6 +12,11 @@ from config.settings.environment import env
 OUTBOX_RETRY_DELAY = timedelta(seconds=env.int("OUTBOX_RETRY_SECONDS", default=30))
 
 CELERY_TASK_DEFAULT_QUEUE = "default"
+# The outbox and the periodic tasks name a queue with each call.
+CELERY_TASK_ROUTES = {
+    "staycall.accounts.tasks.send_sign_in_mail": {"queue": "mail"},
+    "staycall.place_management.tasks.*": {"queue": "bulk"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True

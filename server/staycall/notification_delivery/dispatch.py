@@ -1,7 +1,7 @@
 from collections.abc import Callable
 
 from staycall.bookings.models import Booking
-from staycall.moderation.tasks import send_report_mail
+from staycall.moderation.mail import send_report_mail
 from staycall.notification_delivery.handlers import bookings, messages, requests, responses, reviews
 from staycall.notification_delivery.push.services import send_push
 from staycall.outbox.models import EventKind, OutboxEvent
