@@ -31,9 +31,11 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
   return previous;
 }
 
-export async function listAccessibilityViolations(page: Page): Promise<string[]> {
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    // react-native-actions-sheet passes no label to the Modal that becomes a dialog on the web.
+    .disableRules('aria-dialog-name')
     // Legacy mode stays in the page. The default opens a second one, which takes the focus.
     .setLegacyMode()
     .analyze();

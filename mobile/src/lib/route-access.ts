@@ -1,3 +1,5 @@
+import type { Href } from 'expo-router';
+
 import type { Role } from '@/stores/role';
 
 /** The first segment of each signed-in route, with the role that it needs, if any. */
@@ -27,6 +29,12 @@ export function getRequiredRole(path: string): Role | null {
 
 export function isSignedInPath(path: string): boolean {
   return ROLE_BY_SEGMENT.has(getFirstSegment(path));
+}
+
+/** Returns the first screen that `user` may open. The router ignores a move to a protected one. */
+export function getStartPath(user: { is_profile_complete: boolean } | undefined): Href {
+  if (!user) return '/sign-in';
+  return user.is_profile_complete ? '/' : '/profile-setup';
 }
 
 /** Returns the route path of a link: `/trips` for `staycall://trips` or `https://host/trips`. */

@@ -43,7 +43,7 @@ export function serializeCache(client: PersistedClient): string {
   const entries = client.clientState.queries.map(toStoredQuery).map((query) => ({
     query,
     length: JSON.stringify(query).length,
-    isInUse: queryClient.getQueryCache().get(query.queryHash)?.isActive() ?? false,
+    isInUse: Boolean(queryClient.getQueryCache().get(query.queryHash)?.getObserversCount()),
   }));
   const usedEntries = entries.filter(({ isInUse }) => isInUse).sort((a, b) => a.length - b.length);
   const unusedEntries = entries

@@ -66,3 +66,11 @@ it('saves only the next five stays of a host', async () => {
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   expect(bookingRequests).toHaveLength(5);
 });
+
+it('does not refetch a recently saved booking when an event invalidates the bookings', async () => {
+  await renderWithSavedStay();
+
+  await act(() => invalidateResources('bookings'));
+
+  expect(bookingRequests).toHaveLength(1);
+});

@@ -10,11 +10,17 @@ import { getThreadOptions } from './threads';
 
 // A traveller has at most 10 confirmed stays. A host can have thousands, listed soonest first.
 const MAX_SAVED_HOST_STAY_COUNT = 5;
+const MIN_REFRESH_INTERVAL_MS = 5 * 60 * 1000;
+
+// Most socket events invalidate every booking and thread, which would refetch all saved stays.
+function isDueForRefresh(query: { state: { dataUpdatedAt: number } }): boolean {
+  return Date.now() - query.state.dataUpdatedAt > MIN_REFRESH_INTERVAL_MS;
+}
 
 function listStayQueries({ id, response_id }: BookingSummary) {
   return [
-    getBookingOptions(id),
-    getThreadOptions(response_id),
+    { ...getBookingOptions(id), enabled: isDueForRefresh },
+    { ...getThreadOptions(response_id), enabled: isDueForRefresh },
     getMessageHistoryOptions(response_id),
   ];
 }

@@ -8,6 +8,7 @@ import { configureSession, endSession } from '@/services/session';
 
 import { createTokenStorage } from './adapters';
 import { API_URL, apiServer } from './api-server';
+import { installFakeWebSocket } from './socket';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -23,7 +24,10 @@ queryClient.setDefaultOptions({
 
 beforeAll(() => apiServer.listen({ onUnhandledRequest: 'error' }));
 
-beforeEach(() => configureSession(API_URL, createTokenStorage()));
+beforeEach(() => {
+  configureSession(API_URL, createTokenStorage());
+  installFakeWebSocket();
+});
 
 afterEach(async () => {
   cleanup();
