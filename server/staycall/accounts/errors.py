@@ -13,11 +13,3 @@ class SignInError(APIException):
 
     def __init__(self, message: str, *, code: str) -> None:
         super().__init__(message, code)
-
-
-class MailUnavailableError(APIException):
-    """503: the broker did not accept the task that sends the mail."""
-
-    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
-    default_code = "mail_unavailable"
-    default_detail = "We can't send e-mail right now. Try again in a few minutes."

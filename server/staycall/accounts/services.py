@@ -4,11 +4,12 @@ from django.utils import timezone
 from knox.models import AuthToken
 from kombu.exceptions import OperationalError
 
-from staycall.accounts.errors import MailUnavailableError, SignInError
+from staycall.accounts.errors import SignInError
 from staycall.accounts.models import User
 from staycall.accounts.tasks import send_sign_in_mail
 from staycall.core.database import lock_rows
 from staycall.core.errors import FieldError
+from staycall.core.outages import ServiceUnavailableError
 
 
 def create_user(*, email: str, password: str) -> User:
@@ -50,7 +51,8 @@ def sign_in_with_password(*, email: str, password: str) -> str:
 
 
 def request_sign_in_mail(*, email: str) -> None:
+    """Enqueue the mail, or raise a 503 so that the user does not wait for one that never comes."""
     try:
         send_sign_in_mail.delay(email)
     except OperationalError as error:
-        raise MailUnavailableError from error
+        raise ServiceUnavailableError from error

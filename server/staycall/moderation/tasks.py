@@ -1,28 +1,3 @@
-from uuid import UUID
+from staycall.moderation.mail import send_report_mail
 
-from celery import shared_task
-from django.conf import settings
-from django.urls import reverse
-
-from staycall.accounts.models import User
-from staycall.core.mail import Mail, MailAction, send_branded_mail
-from staycall.moderation.models import Report
-
-
-@shared_task(queue="mail", autoretry_for=(OSError,), retry_backoff=30, max_retries=8)
-def send_report_mail(report_id: UUID | str) -> None:
-    """Tell each staff member about a report. Its text stays in the admin site."""
-    report = Report.objects.get(id=report_id)
-    admin_path = reverse("admin:moderation_report_change", args=[report.id])
-    mail = Mail(
-        subject=str(report),
-        heading="A new report is waiting",
-        paragraphs=["Read it in the admin site, act on it if needed, and mark it as resolved."],
-        details=[
-            ("About", report.get_target_type_display()),
-            ("Reason", report.get_reason_display()),
-        ],
-        action=MailAction("Open the report", f"{settings.PUBLIC_URL}{admin_path}"),
-    )
-    for staff_member in User.objects.filter(is_staff=True, is_active=True):
-        send_branded_mail(staff_member.email, mail)
+__all__ = ["send_report_mail"]

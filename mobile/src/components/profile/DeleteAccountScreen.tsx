@@ -5,7 +5,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlacePicture } from '@/components/bookings/PlacePicture';
+import { PlacePicture } from '@/components/illustrations';
 import {
   ActionBar,
   BackHeader,

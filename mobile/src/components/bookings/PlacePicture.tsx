@@ -1,1 +1,0 @@
-export { PlacePicture } from '@/components/illustrations';
