@@ -1,10 +1,12 @@
 import {
+  infiniteQueryOptions,
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { getBookingOptions } from './bookings';
 import { api, unwrap } from './client';
@@ -22,8 +24,9 @@ type ResponseFilters = Omit<
   NonNullable<operations['list_request_responses']['parameters']['query']>,
   'cursor'
 >;
-export type ResponseGroup = NonNullable<ResponseFilters['group']>;
 export type OfferSort = NonNullable<ResponseFilters['sort']>;
+
+export const DEFAULT_OFFER_SORT: OfferSort = 'price';
 
 export function getResponseOptions(id: string) {
   return queryOptions({
@@ -37,9 +40,8 @@ export function useResponse(id: string) {
   return useQuery(getResponseOptions(id));
 }
 
-/** The previous results stay on screen while those for new `filters` load. */
-export function useRequestResponses(requestId: string, filters: ResponseFilters) {
-  return useInfiniteQuery({
+function getResponseListOptions(requestId: string, filters: ResponseFilters) {
+  return infiniteQueryOptions({
     queryKey: [...queryKeys.responses, 'list', requestId, filters],
     ...cursorPaging,
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -49,8 +51,24 @@ export function useRequestResponses(requestId: string, filters: ResponseFilters)
           signal,
         }),
       ),
+  });
+}
+
+/** The previous results stay on screen while those for new `filters` load. */
+export function useRequestResponses(requestId: string, filters: ResponseFilters) {
+  return useInfiniteQuery({
+    ...getResponseListOptions(requestId, filters),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Keeps the request's offers in the cache, so that they open at once and offline. */
+export function usePrefetchOffers({ id, counts }: Schemas['StayRequest']) {
+  const { offer_count: offerCount, answered_count: answeredCount } = counts;
+  useEffect(() => {
+    const options = getResponseListOptions(id, { group: 'offers', sort: DEFAULT_OFFER_SORT });
+    if (answeredCount > 0) void queryClient.prefetchInfiniteQuery(options);
+  }, [id, offerCount, answeredCount]);
 }
 
 // A refusal means that the offer changed elsewhere, so both outcomes refresh.

@@ -10,7 +10,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
+import { BackgroundFade, CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { haptics, radii, shadows, useTheme } from '@/theme';
 
 import {
@@ -112,6 +112,7 @@ export function FloatingTabBar({
 }: FloatingTabBarProps) {
   const { t } = useTranslation('common');
   const { leadingTabs, centerLabelKey } = ROLE_LAYOUTS[role];
+  const bottomMargin = getTabBarBottomMargin(insets.bottom);
   const selectedName = state.routes[state.index]?.name;
 
   function openTab(name: TabName) {
@@ -135,26 +136,29 @@ export function FloatingTabBar({
   }
 
   return (
-    // The padding keeps the raised action inside this view: Android drops touches outside a parent.
-    <View
-      className="absolute"
-      style={{
-        left: TAB_BAR_SIDE_MARGIN,
-        right: TAB_BAR_SIDE_MARGIN,
-        bottom: getTabBarBottomMargin(insets.bottom),
-        paddingTop: CENTER_ACTION_RISE,
-      }}
-    >
+    <>
+      <BackgroundFade edge="bottom" height={bottomMargin + TAB_BAR_HEIGHT} opacity={1} />
+      {/* The padding keeps the raised action inside this view, where Android delivers touches. */}
       <View
-        role="tablist"
-        className="flex-row rounded-tab-bar border border-border bg-card px-1"
-        style={{ ...shadows.floating, height: TAB_BAR_HEIGHT }}
+        className="absolute"
+        style={{
+          left: TAB_BAR_SIDE_MARGIN,
+          right: TAB_BAR_SIDE_MARGIN,
+          bottom: bottomMargin,
+          paddingTop: CENTER_ACTION_RISE,
+        }}
       >
-        {leadingTabs.map(renderTab)}
-        <View style={{ width: CENTER_ACTION_SIZE }} />
-        {TRAILING_TABS.map(renderTab)}
+        <View
+          role="tablist"
+          className="flex-row rounded-tab-bar border border-border bg-card px-1"
+          style={{ ...shadows.floating, height: TAB_BAR_HEIGHT }}
+        >
+          {leadingTabs.map(renderTab)}
+          <View style={{ width: CENTER_ACTION_SIZE }} />
+          {TRAILING_TABS.map(renderTab)}
+        </View>
+        <CenterAction label={t(centerLabelKey)} onPress={onCenterPress} />
       </View>
-      <CenterAction label={t(centerLabelKey)} onPress={onCenterPress} />
-    </View>
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { formatMoney } from '@/lib/money';
 import { formatDistance, joinDetails } from '@/lib/text';
 
 import type { OfferProps } from './OfferBadge';
+import { PriceHeading } from './PriceHeading';
 
 /** What a traveller compares: the place, its distance and rating, and the two prices. */
 export function OfferFacts({ offer, request }: OfferProps) {
@@ -13,24 +14,15 @@ export function OfferFacts({ offer, request }: OfferProps) {
   const { place } = offer;
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-start gap-3">
-        <Text variant="subheading" numberOfLines={2} className="flex-1 pt-0.5">
-          {place.name}
-        </Text>
-        <Text variant="heading">{formatMoney(offer.nightly_minor, request)}</Text>
-      </View>
-      <View className="flex-row items-start gap-3">
-        <Text variant="caption" color="muted" className="flex-1">
-          {joinDetails(
-            t(`common:placeTypes.${place.place_type}`),
-            t('sleeps', { count: place.max_guests }),
-            t('aboutDistance', { distance: formatDistance(offer.distance_km) }),
-          )}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t('common:aNight')}
-        </Text>
-      </View>
+      <PriceHeading
+        title={place.name}
+        nightlyPrice={formatMoney(offer.nightly_minor, request)}
+        details={joinDetails(
+          t(`common:placeTypes.${place.place_type}`),
+          t('sleeps', { count: place.max_guests }),
+          t('aboutDistance', { distance: formatDistance(offer.distance_km) }),
+        )}
+      />
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Rating average={place.rating_avg} count={place.rating_count} emptyLabel={t('noReviews')} />
         <Text variant="captionStrong">

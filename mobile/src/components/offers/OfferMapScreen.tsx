@@ -29,7 +29,7 @@ import { OfferFacts } from './OfferFacts';
 // Each price tag is a native view, and a map with many more of them stutters.
 const MAX_PRICE_TAGS = 100;
 const MIN_CAMERA_RADIUS_KM = 1;
-const SELECTED_CARD_HEIGHT = 170;
+const SELECTED_CARD_HEIGHT = 192;
 
 function getOfferCoordinate({ place }: Offer) {
   return { lat: place.approximate_lat, lng: place.approximate_lng };

@@ -44,8 +44,9 @@ function PlaceDetail({ response }: { response: ResponseDetail }) {
       bleedTop
       padded={false}
       onRefresh={() => invalidateResources('responses', 'reviews')}
-      header={
+      header={(isScrolled) => (
         <BackHeader
+          title={isScrolled ? response.place.name : undefined}
           trailing={
             <IconButton
               icon={Flag}
@@ -54,7 +55,7 @@ function PlaceDetail({ response }: { response: ResponseDetail }) {
             />
           }
         />
-      }
+      )}
       footer={<PlaceActionBar response={response} onBook={() => setOpenSheet('book')} />}
     >
       <PlaceGallery place={response.place} />

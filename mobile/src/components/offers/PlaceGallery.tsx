@@ -15,7 +15,7 @@ export function PlaceGallery({ place }: Pick<ResponseDetail, 'place'>) {
   const coverProps = {
     placeId: place.id,
     placeType: place.place_type,
-    className: 'h-80',
+    className: 'aspect-[6/5]',
   };
   if (count === 0) return <PlaceCover {...coverProps} />;
 

@@ -148,7 +148,10 @@ export function PlaceAmenities({ response: { place } }: SectionProps) {
     <PlaceSection title={t('place.amenities')}>
       <Card className="flex-row flex-wrap gap-y-3.5">
         {place.amenities.map((amenity) => (
-          <View key={amenity} className="w-1/2 flex-row items-center gap-2.5 pr-1">
+          <View
+            key={amenity}
+            className="min-w-36 grow basis-1/2 flex-row items-center gap-2.5 pr-1"
+          >
             <Icon icon={AMENITY_ICONS[amenity]} size={18} />
             <Text className="flex-1">{t(`common:amenities.${amenity}`)}</Text>
           </View>

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui';
 import { getCountOptions } from '@/lib/text';
-import { toast } from '@/lib/toast';
 import { toastError } from '@/services/error-messages';
 import { useCancelRequest } from '@/services/requests';
 
@@ -18,13 +17,7 @@ export function CancelRequestSheet({ request, visible, onClose }: CancelRequestS
   const { mutate, isPending } = useCancelRequest(request.id);
 
   function cancelRequest() {
-    mutate(undefined, {
-      onSuccess: () => {
-        toast.success(t('cancel.done'));
-        onClose();
-      },
-      onError: toastError,
-    });
+    mutate(undefined, { onSuccess: onClose, onError: toastError });
   }
 
   return (

@@ -3,41 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MapThumbnail } from '@/components/map';
+import { PriceHeading } from '@/components/offers/PriceHeading';
 import { Badge, Card, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/money';
 import { formatPartyShort } from '@/lib/party';
 import { formatDistance, getCountOptions, joinDetails } from '@/lib/text';
+import { usePrefetchOffers } from '@/services/responses';
 
 import { AnswerProgress } from './AnswerProgress';
 import { DeadlineBadge } from './DeadlineBadge';
 import { formatRequestDates, getRequestTitle, type RequestProps } from './request-text';
 
 export function OpenRequestCard({ request }: RequestProps) {
-  const { t } = useTranslation(['requests', 'common']);
+  const { t } = useTranslation('requests');
   const router = useRouter();
   const { counts } = request;
+  usePrefetchOffers(request);
   return (
     <Card padded={false} onPress={() => router.push(`/requests/${request.id}`)}>
       <MapThumbnail center={request} radiusKm={request.radius_km} className="h-32" />
       <View className="gap-3 p-4 pt-3">
-        <View className="flex-row gap-3">
-          <View className="flex-1 gap-0.5 pt-0.5">
-            <Text variant="subheading">{getRequestTitle(request)}</Text>
-            <Text variant="caption" color="muted">
-              {joinDetails(
-                formatRequestDates(request),
-                formatPartyShort(request),
-                t('within', { distance: formatDistance(request.radius_km) }),
-              )}
-            </Text>
-          </View>
-          <View className="items-end">
-            <Text variant="heading">{formatMoney(request.budget_minor, request)}</Text>
-            <Text variant="caption" color="muted">
-              {t('common:aNight')}
-            </Text>
-          </View>
-        </View>
+        <PriceHeading
+          title={getRequestTitle(request)}
+          nightlyPrice={formatMoney(request.budget_minor, request)}
+          details={joinDetails(
+            formatRequestDates(request),
+            formatPartyShort(request),
+            t('within', { distance: formatDistance(request.radius_km) }),
+          )}
+        />
         <AnswerProgress request={request}>
           {counts.best_total_minor !== null && (
             <Text variant="captionStrong">

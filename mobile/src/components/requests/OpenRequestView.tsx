@@ -9,7 +9,7 @@ import { EmptyState, IconText, OfflineNote, PagedList, SkeletonList } from '@/co
 import { useRepostRequest } from '@/hooks/use-repost-request';
 import { getCountOptions } from '@/lib/text';
 import { flattenPages } from '@/services/pagination';
-import { useRequestResponses, type Offer } from '@/services/responses';
+import { DEFAULT_OFFER_SORT, useRequestResponses, type Offer } from '@/services/responses';
 
 import { OfferControls, type OfferFilters } from './OfferControls';
 import type { RequestProps } from './request-text';
@@ -58,7 +58,7 @@ export function OpenRequestView({
   onCancel,
 }: OpenRequestViewProps) {
   const { t } = useTranslation('requests');
-  const [filters, setFilters] = useState<OfferFilters>({ sort: 'price' });
+  const [filters, setFilters] = useState<OfferFilters>({ sort: DEFAULT_OFFER_SORT });
   const query = useRequestResponses(request.id, { group: 'offers', ...filters });
   const hasOffers = request.counts.offer_count > 0;
 

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { spacing } from '@/theme';
 
@@ -37,23 +37,14 @@ export function PagedList<Item>({
   footer,
   gap = spacing.rowGap,
   onRefresh = query.refetch,
-  testID,
   ...listProps
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh);
   const bottomClearance = useBottomClearance();
-  const scrollProps = {
-    testID,
-    refreshControl,
-    keyboardShouldPersistTaps: 'handled',
-    showsVerticalScrollIndicator: false,
-  } as const;
-  const contentPadding = {
-    paddingTop: 4,
-    paddingHorizontal: spacing.screenMargin,
-    paddingBottom: bottomClearance + spacing.screenMargin,
-  };
-  const headerView = header ? <View className="gap-3 pb-3">{header}</View> : null;
+  const [listHeight, setListHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const paddingBottom = bottomClearance + spacing.screenMargin;
+  const isLoaded = query.data !== undefined;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchNextPageError) {
@@ -61,40 +52,51 @@ export function PagedList<Item>({
     }
   }
 
-  // FlashList cannot stretch its empty component, and these states are centred on the screen.
-  if (items.length === 0) {
-    const isLoaded = query.data !== undefined;
-    return (
-      <ScrollView {...scrollProps} contentContainerStyle={{ ...contentPadding, flexGrow: 1 }}>
-        {headerView}
-        {isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}
-        {isLoaded && footer}
-      </ScrollView>
-    );
-  }
+  // FlashList does not stretch its empty component, so it is given the remaining height.
+  const emptyView = (
+    <View style={{ minHeight: Math.max(0, listHeight - headerHeight - paddingBottom) }}>
+      {isLoaded ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      {isLoaded && footer}
+    </View>
+  );
+  const isPaging = query.isFetchingNextPage || query.isFetchNextPageError;
 
   return (
-    <FlashList
-      {...scrollProps}
-      {...listProps}
-      data={items}
-      renderItem={({ item, index }) => (
-        <RowEntrance index={index}>
-          <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-        </RowEntrance>
-      )}
-      // The default would keep the old first row in view and hide a new one above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentPadding}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      ListHeaderComponent={headerView}
-      ListFooterComponent={
-        <>
-          {(query.isFetchingNextPage || query.isFetchNextPageError) && <PageStatus query={query} />}
-          {footer}
-        </>
-      }
-    />
+    <View className="flex-1" onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        {...listProps}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        data={items}
+        renderItem={({ item, index }) => (
+          <RowEntrance index={index}>
+            <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+          </RowEntrance>
+        )}
+        // The default would keep the old first row in view and hide a new one above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: spacing.screenMargin, paddingBottom }}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <View
+            className={`gap-3 pt-1 ${header ? 'pb-3' : ''}`}
+            onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+          >
+            {header}
+          </View>
+        }
+        ListEmptyComponent={emptyView}
+        ListFooterComponent={
+          items.length > 0 ? (
+            <>
+              {isPaging && <PageStatus query={query} />}
+              {footer}
+            </>
+          ) : null
+        }
+      />
+    </View>
   );
 }

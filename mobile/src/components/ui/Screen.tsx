@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClassNames } from '@/lib/class-names';
 import { motion, spacing } from '@/theme';
 
+import { BackgroundFade } from './BackgroundFade';
 import { OfflineBanner } from './OfflineBanner';
 import { useBottomClearance } from './use-bottom-clearance';
 import { useRefreshControl } from './use-refresh-control';
@@ -35,7 +36,8 @@ interface BodyProps extends PropsWithChildren {
 }
 
 interface ScreenProps extends Omit<BodyProps, 'onScroll'> {
-  header?: ReactNode;
+  /** With `bleedTop`, a function can add a title once the content has scrolled under it. */
+  header?: ReactNode | ((isScrolled: boolean) => ReactNode);
   /** False for a list, map or thread, which fills the screen and scrolls on its own. */
   scroll?: boolean;
   /** Lets the content run under the status bar and the header. */
@@ -108,6 +110,7 @@ function FloatingHeader({ hasBackdrop, children }: PropsWithChildren<{ hasBackdr
   const bannerOffset = children ? 0 : spacing.touchTarget + spacing.rowGap;
   return (
     <View style={styles.floatingHeader}>
+      <BackgroundFade edge="top" height={insets.top + spacing.screenMargin} opacity={0.6} />
       <View style={[styles.passThrough, { paddingTop: insets.top }]}>
         <View className="pointer-events-none absolute inset-0">
           <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -128,6 +131,7 @@ export function Screen({ header, scroll = true, bleedTop = false, ...bodyProps }
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const Body = scroll ? ScrollingBody : FixedBody;
+  const headerView = typeof header === 'function' ? header(isScrolled) : header;
 
   function trackScroll(offsetY: number) {
     setIsScrolled(offsetY > HEADER_BACKDROP_SCROLL_OFFSET);
@@ -136,9 +140,9 @@ export function Screen({ header, scroll = true, bleedTop = false, ...bodyProps }
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: bleedTop ? 0 : insets.top }}>
       {!bleedTop && <OfflineBanner />}
-      {!bleedTop && header}
+      {!bleedTop && headerView}
       <Body {...bodyProps} onScroll={bleedTop ? trackScroll : undefined} />
-      {bleedTop && <FloatingHeader hasBackdrop={isScrolled}>{header}</FloatingHeader>}
+      {bleedTop && <FloatingHeader hasBackdrop={isScrolled}>{headerView}</FloatingHeader>}
     </View>
   );
 }

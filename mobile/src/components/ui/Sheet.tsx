@@ -8,9 +8,10 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { radii, useTheme } from '@/theme';
 
 import { runAfterSheetsClose, trackClosingSheet } from './closing-sheets';
@@ -19,6 +20,7 @@ import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
 const BACKDROP_OPACITY = 0.6;
+const RESIZE_SETTLE_DELAY_MS = 50;
 
 interface SheetContentProps extends PropsWithChildren {
   title: string;
@@ -35,6 +37,7 @@ export interface SheetProps extends SheetContentProps {
 
 function SheetContent({ title, onClose, footer, scroll = true, children }: SheetContentProps) {
   const { t } = useTranslation('common');
+  const contentClassName = `gap-3 px-5 ${footer ? 'pb-1' : 'pb-4'}`;
   return (
     <>
       <View className="flex-row items-center gap-3 px-5 pb-3 pt-2">
@@ -45,12 +48,12 @@ function SheetContent({ title, onClose, footer, scroll = true, children }: Sheet
       </View>
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, flexShrink: 1 }}>
-          <View className="gap-3 px-5 pb-4">{children}</View>
+          <View className={contentClassName}>{children}</View>
         </ScrollView>
       ) : (
-        <View className="shrink gap-3 px-5 pb-4">{children}</View>
+        <View className={`shrink ${contentClassName}`}>{children}</View>
       )}
-      {footer ? <View className="gap-2 px-5 pb-4">{footer}</View> : null}
+      {footer ? <View className="gap-2 px-5 pb-4 pt-3">{footer}</View> : null}
     </>
   );
 }
@@ -65,6 +68,10 @@ interface SheetModalProps extends PropsWithChildren {
 function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps) {
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
+  // The library repositions a sheet only when the sheet's own size changes. One point of padding
+  // that lasts until a window resize (split screen, a foldable) has settled makes it do so.
+  const windowHeight = useWindowDimensions().height;
+  const isResizing = useDebouncedValue(windowHeight, RESIZE_SETTLE_DELAY_MS) !== windowHeight;
   // The library's swipe gesture keeps the callbacks of its first render.
   const latestProps = useRef({ visible, onDismiss });
 
@@ -96,6 +103,7 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
       backdropProps={{ accessible: false, focusable: false, 'aria-hidden': true }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 10, backgroundColor: colors.border }}
       containerStyle={{
+        paddingTop: isResizing ? 1 : 0,
         backgroundColor: colors.card,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,

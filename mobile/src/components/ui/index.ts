@@ -1,5 +1,6 @@
 export { ActionBar } from './ActionBar';
 export { Avatar } from './Avatar';
+export { BackgroundFade } from './BackgroundFade';
 export { Badge, CountBadge } from './Badge';
 export { Button, type ButtonProps } from './Button';
 export { Calendar } from './Calendar';
