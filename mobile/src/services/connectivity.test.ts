@@ -1,7 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { MutationObserver, onlineManager } from '@tanstack/react-query';
+import { focusManager, MutationObserver, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
-import { monitorConnectivity } from './connectivity';
+import { NetworkError } from './api-error';
+import { monitorConnectivity, monitorForeground } from './connectivity';
 import { queryClient } from './query-client';
 
 it.each([
@@ -25,6 +27,27 @@ it('checks reachability against our own server', async () => {
   expect(NetInfo.configure).toHaveBeenLastCalledWith(
     expect.objectContaining({ reachabilityUrl: 'https://api.example.com/health' }),
   );
+});
+
+it('checks reachability again when a request gets no response', async () => {
+  await monitorConnectivity('https://api.example.com');
+  jest.mocked(NetInfo.refresh).mockClear();
+  const queryFn = () => Promise.reject(new NetworkError(true, null));
+
+  await queryClient.prefetchQuery({ queryKey: ['requests'], queryFn, retry: 1, retryDelay: 0 });
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
+
+it('reports the return to the foreground, which refetches the mounted queries', () => {
+  monitorForeground();
+  const handleStateChange = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
+  handleStateChange?.('background');
+  expect(focusManager.isFocused()).toBe(false);
+
+  handleStateChange?.('active');
+
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 it('fails an offline mutation at once instead of queueing it', async () => {

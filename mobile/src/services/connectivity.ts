@@ -1,10 +1,20 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryCacheNotifyEvent } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-// Both values are null until the first check ends, which counts as online.
+import { NetworkError } from './api-error';
+import { queryClient } from './query-client';
+
 function reportNetworkState({ isConnected, isInternetReachable }: NetInfoState): void {
-  onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+  // `isInternetReachable` is null during a check. The last state, at launch online, then holds.
+  const isOnline = isConnected === false ? false : isInternetReachable;
+  if (isOnline !== null) onlineManager.setOnline(isOnline);
+}
+
+// NetInfo checks once a minute, and a phone without signal often still counts as connected.
+function recheckAfterFailedRequest(event: QueryCacheNotifyEvent): void {
+  if (event.type !== 'updated' || event.action.type !== 'failed') return;
+  if (event.action.error instanceof NetworkError) void NetInfo.refresh();
 }
 
 /** Feeds the network state to TanStack Query, and resolves once the first state is known. */
@@ -17,6 +27,7 @@ export async function monitorConnectivity(apiUrl: string): Promise<void> {
     reachabilityTest: async () => true,
   });
   onlineManager.setEventListener(() => NetInfo.addEventListener(reportNetworkState));
+  queryClient.getQueryCache().subscribe(recheckAfterFailedRequest);
   reportNetworkState(await NetInfo.fetch());
 }
 
@@ -27,6 +38,8 @@ export function monitorForeground(): void {
       // iOS is "inactive" behind a system dialog, which is no reason to refetch afterwards.
       if (state === 'inactive') return;
       setFocused(state === 'active');
+      // The check that the system interrupted in the background has reported "unreachable".
+      if (state === 'active') void NetInfo.refresh();
     });
     return () => subscription.remove();
   });
