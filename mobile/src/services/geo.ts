@@ -1,6 +1,6 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 
-import type { Coordinate } from '@/lib/geo';
+import { clamp, type Coordinate } from '@/lib/geo';
 
 import { api, unwrap } from './client';
 import type { Schemas } from './types';
@@ -9,6 +9,8 @@ export type City = Schemas['City'];
 export type PinDetails = Schemas['PinDetails'];
 
 const MIN_PIN_REFETCH_INTERVAL_MS = 30_000;
+// Bounds the delay when the device's clock is wrong.
+const MAX_PIN_REFETCH_INTERVAL_MS = 60 * 60_000;
 
 export async function fetchIpCity() {
   return (await unwrap(api.GET('/geo/ip-city'))).city;
@@ -32,6 +34,10 @@ export function usePinDetails(pin: Coordinate | null) {
     // The permitted dates move on at midnight at the pin.
     refetchInterval: ({ state: { data } }) =>
       data !== undefined &&
-      Math.max(Date.parse(data.earliest_expires_at) - Date.now(), MIN_PIN_REFETCH_INTERVAL_MS),
+      clamp(
+        Date.parse(data.earliest_expires_at) - Date.now(),
+        MIN_PIN_REFETCH_INTERVAL_MS,
+        MAX_PIN_REFETCH_INTERVAL_MS,
+      ),
   });
 }

@@ -59,13 +59,17 @@ export function usePriceGuide(input: PriceGuideInput) {
   });
 }
 
-export function useCreateRequest() {
+/** `onCreated` also runs if the caller has unmounted since, unlike a callback given to `mutate`. */
+export function useCreateRequest(onCreated: (request: Schemas['StayRequest']) => void) {
   return useMutation({
     mutationFn: ({ body, idempotencyKey }: { body: NewRequest; idempotencyKey: string }) =>
       unwrap(
         api.POST('/requests', { body, params: { header: { 'Idempotency-Key': idempotencyKey } } }),
       ),
-    onSuccess: () => void invalidateResources('requests'),
+    onSuccess: (request) => {
+      onCreated(request);
+      void invalidateResources('requests');
+    },
     // The server recounts at Send, so a refusal can mean that the shown count is out of date.
     onError: () => void queryClient.invalidateQueries({ queryKey: REACH_QUERY_KEY }),
   });

@@ -15,6 +15,7 @@ from staycall.geo.distance import EARTH_RADIUS_KM, calculate_distance_km
 
 MAX_CITY_DISTANCE_KM = 50
 MAX_SEARCH_RESULT_COUNT = 8
+PREFERRED_COUNTRY_WEIGHT = 10
 # The list has no boundaries, so a city is modelled as a disc with this population density.
 INHABITANTS_PER_KM2 = 3000
 # The list also holds districts. An entry counts as one inside a city this many times larger.
@@ -79,10 +80,10 @@ def find_nearest_city(lat: float, lng: float) -> City | None:
     )
 
 
-def search_cities(query: str) -> list[City]:
+def search_cities(query: str, *, preferred_country: str = "") -> list[City]:
     """Return the best cities with a name in any language that starts with `query`.
 
-    Case, accents and punctuation are ignored.
+    Case, accents and punctuation are ignored. Cities in `preferred_country` rank higher.
     """
     prefix = _normalize_name(query).strip()
     if not prefix:
@@ -92,7 +93,11 @@ def search_cities(query: str) -> list[City]:
     best_matches = heapq.nlargest(
         MAX_SEARCH_RESULT_COUNT,
         matches,
-        key=lambda entry: entry.city.population * _get_match_weight(entry, prefix),
+        key=lambda entry: (
+            entry.city.population
+            * _get_match_weight(entry, prefix)
+            * (PREFERRED_COUNTRY_WEIGHT if entry.city.country == preferred_country else 1)
+        ),
     )
     return [entry.city for entry in best_matches]
 

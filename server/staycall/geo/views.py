@@ -31,7 +31,8 @@ class CitySearchView(AuthenticatedView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """Find cities by the start of their name in any language, best match first."""
         query = validate_input(CitySearchInputSerializer, request.query_params)["query"]
-        return Response(CitySerializer(search_cities(query), many=True).data)
+        cities = search_cities(query, preferred_country=request.user.country)
+        return Response(CitySerializer(cities, many=True).data)
 
 
 class IpCityView(AuthenticatedView):

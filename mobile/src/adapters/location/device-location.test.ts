@@ -1,39 +1,52 @@
-import { requireNativeModule } from 'expo';
+import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 
 import { deviceLocationAdapter } from './device-location';
 
-// expo-location's JavaScript runs for real, over jest-expo's mock of its native module.
-const nativeModule = requireNativeModule<Record<string, jest.Mock>>('ExpoLocation');
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
 
-function mockNativeMethod(name: string) {
-  return (nativeModule[name] = jest.fn());
+const { DENIED, GRANTED, UNDETERMINED } = Location.PermissionStatus;
+
+function buildPermission(
+  status: Location.PermissionStatus,
+  canAskAgain = true,
+): Location.PermissionResponse {
+  return { status, granted: status === GRANTED, canAskAgain, expires: 'never' };
 }
 
-function buildPosition(latitude: number, longitude: number) {
-  return { coords: { latitude, longitude, accuracy: 65 }, timestamp: 0 };
+function buildPosition(latitude: number, longitude: number): Location.LocationObject {
+  const unknownValues = { altitude: null, altitudeAccuracy: null, heading: null, speed: null };
+  return { coords: { latitude, longitude, accuracy: 65, ...unknownValues }, timestamp: 0 };
 }
 
 describe('deviceLocationAdapter', () => {
   it.each([
-    [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
-    [{ status: 'undetermined', granted: false, canAskAgain: true }, 'requestable'],
-    [{ status: 'denied', granted: false, canAskAgain: true }, 'requestable'],
-    [{ status: 'denied', granted: false, canAskAgain: false }, 'blocked'],
+    [buildPermission(GRANTED), 'granted'],
+    [buildPermission(UNDETERMINED), 'requestable'],
+    [buildPermission(DENIED), 'requestable'],
+    [buildPermission(DENIED, false), 'blocked'],
   ])('reads %j as %s', async (response, expected) => {
-    mockNativeMethod('getForegroundPermissionsAsync').mockResolvedValue(response);
+    jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
 
     expect(await deviceLocationAdapter.getPermission()).toBe(expected);
   });
 
   it('asks for the foreground permission', async () => {
-    mockNativeMethod('requestForegroundPermissionsAsync').mockResolvedValue({ granted: true });
+    jest
+      .mocked(Location.requestForegroundPermissionsAsync)
+      .mockResolvedValue(buildPermission(GRANTED));
 
     expect(await deviceLocationAdapter.requestPermission()).toBe('granted');
   });
 
   it('uses a position from the last two minutes', async () => {
-    const getLastKnown = mockNativeMethod('getLastKnownPositionAsync');
+    const getLastKnown = jest.mocked(Location.getLastKnownPositionAsync);
     getLastKnown.mockResolvedValue(buildPosition(38.71, -9.14));
 
     expect(await deviceLocationAdapter.getCoordinate()).toEqual({ lat: 38.71, lng: -9.14 });
@@ -41,15 +54,15 @@ describe('deviceLocationAdapter', () => {
   });
 
   it('takes a new fix without a recent position', async () => {
-    mockNativeMethod('getLastKnownPositionAsync').mockResolvedValue(null);
-    mockNativeMethod('getCurrentPositionAsync').mockResolvedValue(buildPosition(41.15, -8.61));
+    jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(null);
+    jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue(buildPosition(41.15, -8.61));
 
     expect(await deviceLocationAdapter.getCoordinate()).toEqual({ lat: 41.15, lng: -8.61 });
   });
 
   it('rejects when location services are off', async () => {
-    mockNativeMethod('getLastKnownPositionAsync').mockResolvedValue(null);
-    mockNativeMethod('getCurrentPositionAsync').mockRejectedValue(new Error('Services disabled'));
+    jest.mocked(Location.getLastKnownPositionAsync).mockResolvedValue(null);
+    jest.mocked(Location.getCurrentPositionAsync).mockRejectedValue(new Error('Services disabled'));
 
     await expect(deviceLocationAdapter.getCoordinate()).rejects.toThrow('Services disabled');
   });

@@ -12,6 +12,11 @@ import type { InteractiveMapProps, MapPriceTag, TileEventProps } from './types';
 
 // The library's JavaScript runs for real. Only its native module is absent in Jest.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+// The library draws Google's circles and markers on iOS only if this says that they are linked.
+jest.mock('react-native/Libraries/ReactNative/UIManager', () => ({
+  __esModule: true,
+  default: { hasViewManagerConfig: () => true, getViewManagerConfig: () => ({}) },
+}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 const { InteractiveMap, StaticMap } = deviceMapAdapter;

@@ -177,9 +177,10 @@ function InteractiveMap({
 }
 
 function StaticMap({ camera, radiusKm, onTilesLoaded }: StaticMapProps & TileEventProps) {
+  const commonProps = useCommonMapProps();
   return (
     <MapView
-      {...useCommonMapProps()}
+      {...commonProps}
       liteMode
       region={toRegion(camera)}
       scrollEnabled={false}

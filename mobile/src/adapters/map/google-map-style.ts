@@ -8,7 +8,11 @@ export function createGoogleMapStyle(colors: ThemeColors): MapStyleElement[] {
     { elementType: 'geometry', stylers: [{ color: colors.mapLand }] },
     { elementType: 'labels.text.fill', stylers: [{ color: colors.muted }] },
     { elementType: 'labels.text.stroke', stylers: [{ color: colors.mapLand }] },
-    { featureType: 'administrative', elementType: 'geometry', stylers: [{ color: colors.muted }] },
+    {
+      featureType: 'administrative',
+      elementType: 'geometry.stroke',
+      stylers: [{ color: colors.muted }],
+    },
     { featureType: 'poi.business', stylers: [{ visibility: 'off' }] },
     { featureType: 'poi.park', elementType: 'geometry', stylers: [{ color: colors.mapPark }] },
     { featureType: 'road', elementType: 'geometry', stylers: [{ color: colors.mapRoad }] },

@@ -4,7 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, IconTile, Notice, Sheet, Skeleton, SkeletonList , Text, TextField, Touchable } from '@/components/ui';
+import {
+  Icon,
+  IconTile,
+  Notice,
+  Sheet,
+  Skeleton,
+  SkeletonList,
+  Text,
+  TextField,
+  Touchable,
+} from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { joinDetails } from '@/lib/text';

@@ -1,10 +1,11 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { View } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { MapAdapter } from '@/adapters/map/types';
-import { AppProviders } from '@/components/launch/AppProviders';
-import { createAdapters, setOnline } from '@/testing';
+import { renderScreen, setOnline } from '@/testing';
 
 import { MapSurface } from './MapSurface';
 import { TILE_TIMEOUT_MS } from './use-tile-status';
@@ -19,18 +20,17 @@ const STALLED_MAP: MapAdapter = { InteractiveMap: MapWithoutTiles, StaticMap: Ma
 function renderSurface(map?: MapAdapter, pin = LISBON) {
   const onPinChange = jest.fn();
   const onTagPress = jest.fn();
-  render(
-    <AppProviders adapters={{ ...createAdapters(), ...(map && { map }) }}>
-      <MapSurface
-        accessibilityLabel="Map"
-        camera={{ center: pin, radiusKm: 5 }}
-        pin={pin}
-        radiusKm={5}
-        onPinChange={onPinChange}
-        priceTags={[{ id: 'a', coordinate: pin, label: '€78', accessibilityLabel: 'Casa, €78' }]}
-        onTagPress={onTagPress}
-      />
-    </AppProviders>,
+  renderScreen(
+    <MapSurface
+      accessibilityLabel="Map"
+      camera={{ center: pin, radiusKm: 5 }}
+      pin={pin}
+      radiusKm={5}
+      onPinChange={onPinChange}
+      priceTags={[{ id: 'a', coordinate: pin, label: '€78', accessibilityLabel: 'Casa, €78' }]}
+      onTagPress={onTagPress}
+    />,
+    { adapters: map && { map } },
   );
   return { onPinChange, onTagPress };
 }
@@ -77,6 +77,15 @@ describe('MapSurface', () => {
     expect(screen.getByLabelText('Map scale: 2 km')).toBeOnTheScreen();
   });
 
+  it('does not time out while another screen covers it', () => {
+    renderSurface(STALLED_MAP);
+    act(() => router.push('/activity'));
+
+    advanceTime(TILE_TIMEOUT_MS);
+
+    expect(screen.queryByTestId('grid-map', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('shows the grid at once while offline', () => {
     renderSurface();
 
@@ -104,7 +113,7 @@ describe('the grid map', () => {
   it('drops the pin at a tap', () => {
     const { onPinChange } = renderGrid();
 
-    fireGesture('map-tap', [{ x: 195, y: 270 }]);
+    fireGesture('map-tap', [{ state: State.ACTIVE, x: 195, y: 270 }]);
 
     expect(onPinChange).toHaveBeenCalledWith({ lat: expect.closeTo(38.729, 3), lng: -9.14 });
   });
@@ -112,7 +121,7 @@ describe('the grid map', () => {
   it('drops the pin across the antimeridian', () => {
     const { onPinChange } = renderGrid({ lat: 0, lng: 179.99 });
 
-    fireGesture('map-tap', [{ x: 345, y: 300 }]);
+    fireGesture('map-tap', [{ state: State.ACTIVE, x: 345, y: 300 }]);
 
     expect(onPinChange.mock.lastCall[0].lng).toBeCloseTo(-179.965, 3);
   });

@@ -41,7 +41,7 @@ export function MapSurface({
             {tiles.canRetry ? (
               <Chip icon={RotateCw} label={t('reloadTiles')} onPress={tiles.retry} />
             ) : (
-              <Badge label={t('tilesUnavailable')} tone="neutral" />
+              <Badge label={t('tilesUnavailable')} tone="warning" />
             )}
           </View>
         </>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -10,13 +11,15 @@ export const TILE_TIMEOUT_MS = 10_000;
  */
 export function useTileStatus() {
   const isOnline = useIsOnline();
+  // A map on a covered screen is detached and loads nothing, so its timeout does not run.
+  const isFocused = useIsFocused();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'timedOut'>('loading');
 
   useEffect(() => {
-    if (status !== 'loading' || !isOnline) return;
+    if (status !== 'loading' || !isOnline || !isFocused) return;
     const timer = setTimeout(() => setStatus('timedOut'), TILE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [status, isOnline]);
+  }, [status, isOnline, isFocused]);
 
   return {
     hasFailed: !isOnline || status === 'timedOut',

@@ -38,11 +38,17 @@ export function DatesSheet({ visible, dates, pinDetails, onChange, onClose }: Da
         <Button label={t('common:actions.done')} disabled={error !== null} onPress={onClose} />
       }
     >
-      <View aria-live="polite">
+      <View aria-live="polite" className="min-h-[60px] gap-1">
         <Text variant="label" color="accent">
           {status}
         </Text>
-        {end !== null && error !== null && <FieldError message={error} />}
+        {end !== null && error !== null ? (
+          <FieldError message={error} />
+        ) : (
+          <Text variant="caption" color="muted">
+            {t('dates.earliestReason', { date: formatWeekdayDate(minDate) })}
+          </Text>
+        )}
       </View>
       <Calendar
         minDate={minDate}
@@ -51,9 +57,6 @@ export function DatesSheet({ visible, dates, pinDetails, onChange, onClose }: Da
         range={range}
         onSelectDate={(date) => onChange(selectRangeDate(range, date))}
       />
-      <Text variant="caption" color="muted">
-        {t('dates.earliestReason', { date: formatWeekdayDate(minDate) })}
-      </Text>
     </Sheet>
   );
 }

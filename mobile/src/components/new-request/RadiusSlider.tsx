@@ -9,7 +9,13 @@ import { Text } from '@/components/ui';
 import { clamp } from '@/lib/geo';
 import { haptics, motion, shadows, useTheme } from '@/theme';
 
-import { MAX_RADIUS_KM, MIN_RADIUS_KM, stepRadiusKm , toRadiusKm, toSliderPosition } from './radius-scale';
+import {
+  MAX_RADIUS_KM,
+  MIN_RADIUS_KM,
+  stepRadiusKm,
+  toRadiusKm,
+  toSliderPosition,
+} from './radius-scale';
 
 const THUMB_SIZE = 28;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -49,16 +55,18 @@ export function RadiusSlider({ radiusKm, onChange }: RadiusSliderProps) {
     draggedRadiusKm.set(nextRadiusKm);
   }
 
-  const snapAnimation = motion.fast;
+  function releaseThumb() {
+    'worklet';
+    position.set(withTiming(toSliderPosition(draggedRadiusKm.get() ?? radiusKm), motion.fast));
+    draggedRadiusKm.set(null);
+  }
+
   const drag = Gesture.Pan()
     .withTestId('radius-drag')
     .minDistance(0)
     .onBegin(moveThumb)
     .onUpdate(moveThumb)
-    .onFinalize(() => {
-      position.set(withTiming(toSliderPosition(draggedRadiusKm.get() ?? radiusKm), snapAnimation));
-      draggedRadiusKm.set(null);
-    });
+    .onFinalize(releaseThumb);
 
   const fillStyle = useAnimatedStyle(() => ({
     width: position.get() * travel.get() + THUMB_SIZE / 2,
@@ -93,12 +101,12 @@ export function RadiusSlider({ radiusKm, onChange }: RadiusSliderProps) {
           <Animated.View style={[{ position: 'absolute' }, thumbStyle]}>
             <View
               className="rounded-full border-[3px] border-highlight bg-on-primary"
-              style={[shadows.card, { width: THUMB_SIZE, height: THUMB_SIZE }]}
+              style={{ ...shadows.card, width: THUMB_SIZE, height: THUMB_SIZE }}
             />
           </Animated.View>
         </View>
       </GestureDetector>
-      <View aria-hidden className="-mt-1 flex-row justify-between">
+      <View aria-hidden className="-mt-1.5 flex-row justify-between">
         {[MIN_RADIUS_KM, MAX_RADIUS_KM].map((distance) => (
           <Text key={distance} variant="caption" color="muted">
             {t('kilometres', { distance })}

@@ -1,12 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { Button, IconTile, Spinner, Text } from '@/components/ui';
+import { Button, IconButton, IconTile, Spinner, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { formatCount } from '@/lib/text';
+import { ApiError } from '@/services/api-error';
 import { getErrorMessage } from '@/services/error-messages';
 import type { Reach } from '@/services/request-creation';
 import { updateRequestDraft } from '@/stores/request-draft';
@@ -67,9 +69,11 @@ export function ReachSummary({ reach, hint }: ReachSummaryProps) {
     }
     if (error) {
       const trailing = (
-        <Button label={t('common:actions.retry')} variant="link" size="medium" onPress={retry} />
+        <IconButton icon={RotateCw} label={t('common:actions.retry')} onPress={retry} />
       );
-      return { title: t('reach.failed'), hint: getErrorMessage(error), tone: 'danger', trailing };
+      const isRefused = error instanceof ApiError && error.status < 500;
+      const reason = isRefused ? getErrorMessage(error) : t('reach.failedHint');
+      return { title: t('reach.failed'), hint: reason, tone: 'danger', trailing };
     }
     if (!result || (!isCurrent && result.reach_count === 0)) {
       return { title: t('reach.counting'), hint, isBusy: true };

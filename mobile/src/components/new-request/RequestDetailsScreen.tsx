@@ -3,7 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BackHeader, FormTextField, QueryFallback, RowSkeleton , Screen, Skeleton, SkeletonList } from '@/components/ui';
+import {
+  BackHeader,
+  FormTextField,
+  QueryFallback,
+  RowSkeleton,
+  Screen,
+  Skeleton,
+  SkeletonList,
+} from '@/components/ui';
 import type { Coordinate } from '@/lib/geo';
 import { usePinDetails, type PinDetails } from '@/services/geo';
 import { useIsRequestDraftRestored, useRequestDraft } from '@/stores/request-draft';

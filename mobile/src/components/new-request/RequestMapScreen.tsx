@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,8 @@ export function RequestMapScreen() {
 
   return (
     <View className="flex-1 bg-map-land">
+      {/* The back swipe of iOS would take over drags of the map and the slider. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <RequestMap insets={{ top: toolbarTop + spacing.touchTarget, bottom: panelHeight }} />
       <View className="absolute inset-x-5 flex-row items-center gap-3" style={{ top: toolbarTop }}>
         <BackButton icon={X} label={t('actions.close')} />
@@ -35,7 +38,7 @@ export function RequestMapScreen() {
       </View>
       <View
         className="absolute inset-x-0 bottom-0 max-h-[65%] rounded-t-sheet bg-card pt-5"
-        style={[shadows.floating, { paddingBottom: Math.max(safeArea.bottom, 16) }]}
+        style={{ ...shadows.floating, paddingBottom: safeArea.bottom + spacing.rowGap }}
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
       >
         <RadiusPanel />

@@ -1,12 +1,18 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { Card, DateTile, FieldError, IconText, Notice, Stepper } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { countNights, formatNights, formatWeekdayDate, type CalendarDate } from '@/lib/dates';
+import {
+  countNights,
+  formatDate,
+  formatNights,
+  formatWeekdayDate,
+  type CalendarDate,
+} from '@/lib/dates';
 import { formatDeadline, getHoursUntil } from '@/lib/instants';
 import type { PinDetails } from '@/services/geo';
 
@@ -14,6 +20,8 @@ import { DatesSheet } from './DatesSheet';
 import { findDatesError, PARTY_LIMITS, type RequestFormControl } from './request-form';
 
 const DEADLINE_WARNING_HOURS = 6;
+// Below this window width, the night count would wrap the check-out label.
+const MIN_WIDTH_FOR_NIGHT_COUNT = 375;
 
 interface StayCardProps {
   control: RequestFormControl;
@@ -37,7 +45,7 @@ function Deadline({ checkIn, pinDetails }: { checkIn: CalendarDate; pinDetails: 
       message={t('dates.deadlineWarning')}
     />
   ) : (
-    <IconText icon={Clock} text={t('dates.deadline', { date: formatWeekdayDate(checkIn) })} />
+    <IconText icon={Clock} text={t('dates.deadline', { date: formatDate(checkIn) })} />
   );
 }
 
@@ -45,6 +53,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
   const { t } = useTranslation(['requestForm', 'common']);
   const { field, fieldState } = useController({ control, name: 'dates' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const showsNightCount = useWindowDimensions().width >= MIN_WIDTH_FOR_NIGHT_COUNT;
   const { start, end } = field.value;
   // Complete dates are checked at once, since moving the pin or midnight can invalidate them.
   const error = (end && findDatesError(field.value, pinDetails)) ?? fieldState.error?.message;
@@ -53,6 +62,9 @@ function DatesField({ control, pinDetails }: StayCardProps) {
     Keyboard.dismiss();
     setIsSheetVisible(true);
   }
+
+  // Send focuses the first invalid field, which may be scrolled out of view.
+  useImperativeHandle(field.ref, () => ({ focus: openSheet }));
 
   return (
     <View className="gap-2">
@@ -64,7 +76,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
         />
         <DateTile
           label={
-            start && end
+            start && end && showsNightCount
               ? t('dates.checkOutWithNights', { nights: formatNights(countNights(start, end)) })
               : t('common:checkOut')
           }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { usePushPermissionPrompt } from '@/components/notifications/use-push-permission-prompt';
 import type { Coordinate } from '@/lib/geo';
 import { formatCount } from '@/lib/text';
 import { toast } from '@/lib/toast';
@@ -18,14 +19,17 @@ const FIELD_NAMES = { check_in: 'dates', check_out: 'dates', budget_minor: 'budg
 export function useSendRequest(form: RequestForm, pin: Coordinate) {
   const { t } = useTranslation('requestForm');
   const router = useRouter();
-  const { mutate, isPending, isSuccess } = useCreateRequest();
-
-  function openRequest({ id, reach_count: count }: Schemas['StayRequest']) {
+  const promptForPush = usePushPermissionPrompt();
+  const { mutate, isPending, isSuccess } = useCreateRequest(({ reach_count: count }) => {
     haptics.success();
     toast.success(t('details.sent', { count, formattedCount: formatCount(count) }));
+    resetRequestDraft();
+  });
+
+  function openRequest({ id }: Schemas['StayRequest']) {
     router.dismissTo('/');
     router.push(`/requests/${id}`);
-    resetRequestDraft();
+    promptForPush();
   }
 
   function showError(error: Error) {

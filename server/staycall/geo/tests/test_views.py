@@ -32,6 +32,10 @@ def test_city_search_finds_a_local_name(client):
     }
 
 
+def test_city_search_prefers_the_account_country(client):
+    assert client.get("/geo/cities", {"query": "port"}).json()[0]["name"] == "Porto"
+
+
 def test_city_search_names_the_state_of_a_us_city(client):
     assert client.get("/geo/cities", {"query": "portland"}).json()[0]["region"] == "Oregon"
 

@@ -57,13 +57,11 @@ interface GridPriceTagProps {
 export function GridPriceTag({ tag, point, isSelected, onPress }: GridPriceTagProps) {
   return (
     <View
-      className="absolute items-center"
       style={[
-        pointerStyles.boxNone,
+        styles.tagSlot,
         {
           left: point.x - TAG_SLOT_WIDTH / 2,
           top: point.y - spacing.touchTarget / 2,
-          width: TAG_SLOT_WIDTH,
           zIndex: isSelected ? 1 : 0,
         },
       ]}
@@ -75,4 +73,11 @@ export function GridPriceTag({ tag, point, isSelected, onPress }: GridPriceTagPr
   );
 }
 
-const pointerStyles = StyleSheet.create({ boxNone: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  tagSlot: {
+    position: 'absolute',
+    width: TAG_SLOT_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+});
