@@ -28,10 +28,10 @@ def list_threads(user: User, role: Role) -> QuerySet[Thread]:
     )
 
 
-def list_messages(response: PlaceResponse, *, after: int = 0) -> QuerySet[Message]:
-    """Return the messages with a sequence above `after`, newest first."""
+def list_messages(response: PlaceResponse, *, after: int, before: int) -> QuerySet[Message]:
+    """Return the messages with a sequence between `after` and `before`, newest first."""
     messages = response.thread.messages.all() if response.has_thread else Message.objects.none()
-    return messages.filter(sequence__gt=after).order_by("-sequence")
+    return messages.filter(sequence__gt=after, sequence__lt=before).order_by("-sequence")
 
 
 def filter_user_threads(user: User) -> QuerySet[Thread]:

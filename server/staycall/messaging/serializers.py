@@ -30,6 +30,12 @@ class MessageQuerySerializer(serializers.Serializer[Any]):
         default=0,
         help_text="Only messages with a higher sequence.",
     )
+    before = serializers.IntegerField(
+        min_value=1,
+        max_value=MAX_SEQUENCE,
+        default=MAX_SEQUENCE,
+        help_text="Only messages with a lower sequence.",
+    )
 
 
 class ReadPositionSerializer(serializers.Serializer[Any]):

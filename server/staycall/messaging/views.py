@@ -82,7 +82,7 @@ class MessageListView(AuthenticatedView):
         """A thread's messages, newest first. `next` leads to older ones."""
         response = get_object_or_404(selectors.filter_thread_responses(request.user), id=id)
         query = validate_input(serializers.MessageQuerySerializer, request.query_params)
-        page = self.get_page(selectors.list_messages(response, after=query["after"]))
+        page = self.get_page(selectors.list_messages(response, **query))
         visibility = {"are_contacts_visible": has_confirmed_booking(response)}
         rendered_page = self.render_page(page, serializers.MessageSerializer, **visibility)
         return Response({**rendered_page.data, **visibility})

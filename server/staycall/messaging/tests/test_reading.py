@@ -46,6 +46,12 @@ def test_after_returns_only_later_messages(get_messages, traveller, offer):
     assert list_sequences(get_messages(traveller, offer, after=2)) == [4, 3]
 
 
+def test_before_returns_only_earlier_messages(get_messages, traveller, offer):
+    send_many_as_host(offer, 4)
+
+    assert list_sequences(get_messages(traveller, offer, before=3)) == [2, 1]
+
+
 def test_detail_shows_the_offer_and_the_other_side(get_thread, traveller, offer):
     thread = get_thread(traveller, offer)
 

@@ -1,8 +1,10 @@
+import json
 from datetime import timedelta
 from uuid import UUID
 
 import pytest
 from asgiref.sync import sync_to_async
+from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
 from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
@@ -155,7 +157,16 @@ async def test_group_membership_is_renewed(open_user_socket, traveller, monkeypa
     assert list(groups) == [f"user.{traveller.id}"]
 
 
-async def test_idle_socket_holds_no_database_connection(open_user_socket, traveller):
-    await open_user_socket(traveller)
+async def test_idle_socket_holds_no_database_connection(traveller):
+    # Channels' own communicator disables the closing of connections.
+    socket = ApplicationCommunicator(application, {"type": "websocket", "path": "/ws"})
+    frame = json.dumps({"type": "authenticate", "token": await create_token(traveller)})
+    await socket.send_input({"type": "websocket.connect"})
+    await socket.receive_output(TIMEOUT_SECONDS)
+
+    await socket.send_input({"type": "websocket.receive", "text": frame})
+    await socket.receive_output(TIMEOUT_SECONDS)
 
     assert await sync_to_async(lambda: connection.connection)() is None
+    await socket.send_input({"type": "websocket.disconnect", "code": 1000})
+    await socket.wait(TIMEOUT_SECONDS)

@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { NotificationBell } from '@/components/notifications/NotificationBell';
+import {
+  EmptyState,
+  PagedList,
+  RowSkeleton,
+  Screen,
+  SkeletonList,
+  TabHeader,
+} from '@/components/ui';
+import { useStartRequest } from '@/hooks/use-start-request';
+import { flattenPages } from '@/services/pagination';
+import { useThreads } from '@/services/threads';
+import { useRole } from '@/stores/role';
+
+import { ThreadRow } from './ThreadRow';
+
+export function MessagesScreen() {
+  const { t } = useTranslation(['chat', 'common']);
+  const router = useRouter();
+  const role = useRole();
+  const startRequest = useStartRequest();
+  const query = useThreads(role);
+
+  const emptyAction =
+    role === 'host'
+      ? { label: t('list.openInbox'), onPress: () => router.navigate('/inbox') }
+      : { label: t('common:actions.postStay'), onPress: () => startRequest() };
+
+  return (
+    <Screen
+      scroll={false}
+      header={
+        <TabHeader
+          title={t('list.title')}
+          eyebrow={t(`list.eyebrow.${role}`)}
+          trailing={<NotificationBell />}
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        items={flattenPages(query.data)}
+        keyExtractor={(thread) => thread.response_id}
+        renderItem={(thread) => <ThreadRow thread={thread} role={role} />}
+        skeleton={
+          <SkeletonList count={4}>
+            <RowSkeleton />
+          </SkeletonList>
+        }
+        empty={
+          <EmptyState
+            illustration="messages"
+            title={t('list.emptyTitle')}
+            message={t(`list.emptyMessage.${role}`)}
+            action={emptyAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}
