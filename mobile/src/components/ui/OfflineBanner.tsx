@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useAuthStore } from '@/stores/auth';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,7 +11,9 @@ import { Text } from './Text';
 export function OfflineBanner() {
   const { t } = useTranslation('common');
   const isOnline = useIsOnline();
-  if (isOnline) return null;
+  // Nothing is cached before sign-in, and those forms give their own reason.
+  const isSignedOut = useAuthStore((state) => state.token === null);
+  if (isOnline || isSignedOut) return null;
   return (
     <View
       accessible
