@@ -12,6 +12,8 @@ import {
 } from '../support';
 import type { Area } from '../support/area';
 import type { createBuilders } from '../support/builders';
+import { createPhotoFiles } from '../support/photos';
+import { TEST_API_URL } from '../support/settings';
 
 const LONG_NAME = 'The Very Sunny Penthouse Above the Old Cathedral Rose Garden';
 const LOAD_ERROR_TIMEOUT_MS = 15_000;
@@ -190,6 +192,27 @@ test('Place detail', async ({ build, openApp, area }) => {
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture(page, 'place-withdrawn');
+});
+
+test('a place with photos', async ({ build, openApp }) => {
+  const { traveller, host, place, request } = await build.createOfferedStay();
+  const page = await openApp(traveller);
+  for (const file of await createPhotoFiles(page, 3)) {
+    const upload = await page.request.post(`${TEST_API_URL}/places/${place.id}/photos`, {
+      headers: { Authorization: `Bearer ${host.token}` },
+      multipart: { file },
+    });
+    await expect(upload).toBeOK();
+  }
+
+  await page.goto(`/requests/${request.id}`);
+  await expect(page.getByTestId('offer-card').locator('img')).toBeVisible();
+  await capture(page, 'photo-request');
+  await page.getByRole('link', { name: /Alfama Terrace/ }).click();
+  await expect(page.getByText('1 / 3')).toBeVisible();
+  await capture(page, 'photo-place');
+  await page.getByRole('img', { name: 'Photo 2 of 3' }).scrollIntoViewIfNeeded();
+  await expect(page.getByText('2 / 3')).toBeVisible();
 });
 
 test('a long name and a large amount', async ({ build, openApp }) => {

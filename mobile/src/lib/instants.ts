@@ -11,11 +11,6 @@ export function formatTime(instant: Instant): string {
   return dayjs(instant).format('HH:mm');
 }
 
-/** Returns "Fri 12 Mar, 14:02". */
-export function formatDateTime(instant: Instant): string {
-  return dayjs(instant).format('ddd D MMM, HH:mm');
-}
-
 /** Returns "March 2027". */
 export function formatMonthYear(instant: Instant): string {
   return dayjs(instant).format('MMMM YYYY');

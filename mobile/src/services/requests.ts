@@ -22,7 +22,7 @@ const requestListOptions = infiniteQueryOptions({
     unwrap(api.GET('/requests', { params: { query: { cursor } }, signal })),
 });
 
-export function getRequestOptions(id: string) {
+function getRequestOptions(id: string) {
   return queryOptions({
     queryKey: [...queryKeys.requests, 'detail', id],
     queryFn: ({ signal }) =>

@@ -8,7 +8,7 @@ import {
   TAB_BAR_HEIGHT,
 } from '@/components/navigation/tab-bar-layout';
 
-export function useIsInsideTabs(): boolean {
+function useIsInsideTabs(): boolean {
   return use(BottomTabBarHeightContext) !== undefined;
 }
 
