@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { ReviewPrompts } from '@/components/reviews/ReviewPrompts';
 import {
-  ChipGroup,
   EmptyState,
   PagedList,
   RowSkeleton,
@@ -23,8 +22,7 @@ import type { Role } from '@/stores/role';
 
 import { isCurrentStay } from './booking-display';
 import { BookingCard, TripCard } from './BookingCard';
-
-const GROUPS: BookingGroup[] = ['confirmed', 'past', 'cancelled'];
+import { BookingGroupTabs } from './BookingGroupTabs';
 
 interface BookingListProps {
   role: Role;
@@ -63,13 +61,7 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
 
   return (
     <>
-      <View className="px-5 pb-1">
-        <ChipGroup
-          options={GROUPS.map((value) => ({ value, label: t(`groups.${value}`) }))}
-          value={group}
-          onChange={setGroup}
-        />
-      </View>
+      <BookingGroupTabs value={group} onChange={setGroup} />
       <PagedList
         key={group}
         query={query}

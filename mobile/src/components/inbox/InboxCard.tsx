@@ -1,5 +1,4 @@
 import CalendarIcon from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -50,6 +49,9 @@ function StatusBadge({ entry, status }: EntryProps) {
 
 function PlacesRow({ entry, status }: EntryProps) {
   const { t } = useTranslation('inbox');
+  const now = useNow();
+  const deadline = entry.request.expires_at;
+  const isUrgent = getHoursUntil(deadline, now) < URGENT_DEADLINE_HOURS;
   const { place_count: placeCount, pending_count: pendingCount, responses } = entry;
   const isPartlyAnswered = pendingCount > 0 && pendingCount < placeCount;
   const label =
@@ -60,16 +62,25 @@ function PlacesRow({ entry, status }: EntryProps) {
         {responses.slice(0, MAX_PICTURE_COUNT).map(({ place }, index) => (
           <View
             key={place.id}
-            className={`rounded-tile border-2 border-card ${index > 0 ? '-ml-5' : '-ml-0.5'}`}
+            className={`rounded-tile border-2 border-card ${index > 0 ? '-ml-7' : '-ml-0.5'}`}
           >
-            <PlacePicture place={place} className="h-8 w-8 rounded-[10px]" />
+            <PlacePicture place={place} className="h-9 w-9 rounded-[10px]" />
           </View>
         ))}
       </View>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text numberOfLines={2} className="min-w-24 flex-1">
-          {joinDetails(label, isPartlyAnswered && t('card.pending', { count: pendingCount }))}
-        </Text>
+        <View className="min-w-28 flex-1">
+          <Text numberOfLines={1}>{label}</Text>
+          <Text
+            variant={isUrgent ? 'captionStrong' : 'caption'}
+            color={isUrgent ? 'warning' : 'muted'}
+          >
+            {joinDetails(
+              isPartlyAnswered && t('card.pending', { count: pendingCount }),
+              formatDeadline(deadline, now),
+            )}
+          </Text>
+        </View>
         <StatusBadge entry={entry} status={status} />
       </View>
     </View>
@@ -77,9 +88,7 @@ function PlacesRow({ entry, status }: EntryProps) {
 }
 
 function RequestFacts({ entry: { request, responses } }: { entry: InboxRequest }) {
-  const now = useNow();
   const distances = responses.map((response) => response.distance_km);
-  const isUrgent = getHoursUntil(request.expires_at, now) < URGENT_DEADLINE_HOURS;
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
       <IconText icon={CalendarIcon} text={formatDateRange(request.check_in, request.check_out)} />
@@ -87,11 +96,6 @@ function RequestFacts({ entry: { request, responses } }: { entry: InboxRequest }
       {distances.length > 0 && (
         <IconText icon={MapPin} text={formatDistance(Math.min(...distances))} />
       )}
-      <IconText
-        icon={Clock}
-        text={formatDeadline(request.expires_at, now)}
-        color={isUrgent ? 'warning' : 'muted'}
-      />
     </View>
   );
 }
@@ -103,7 +107,7 @@ export function InboxCard({ entry, status, isSelected, ...pressProps }: InboxCar
   return (
     <Touchable role={isSelecting ? 'checkbox' : 'button'} aria-checked={isSelected} {...pressProps}>
       <Card selected={isSelected} className="gap-3">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
           {isSelecting ? (
             <View className="h-11 w-11 items-center justify-center">
               <Checkbox checked={isSelected} />
@@ -111,13 +115,13 @@ export function InboxCard({ entry, status, isSelected, ...pressProps }: InboxCar
           ) : (
             <Avatar name={traveller.display_name} />
           )}
-          <View className="flex-1">
+          <View className="min-w-24 flex-1">
             <Text variant="subheading" numberOfLines={1}>
               {traveller.display_name}
             </Text>
             <GuestRating guest={traveller} />
           </View>
-          <View className="max-w-[55%] items-end">
+          <View className="ml-auto max-w-full items-end">
             <Text variant="heading" className="text-right">
               {formatMoney(request.budget_minor, request)}
             </Text>

@@ -34,7 +34,14 @@ def _load_response_context(host: User, responses: list[PlaceResponse]) -> dict[s
     return {"unread_counts": get_unread_counts(host, threaded_ids)}
 
 
+class InboxPagination(KeysetPagination):
+    # Each result nests up to MAX_RESPONSES_PER_CARD responses, which dominate the response time.
+    page_size = 10
+
+
 class InboxView(AuthenticatedView):
+    pagination_class = InboxPagination
+
     @extend_schema(
         operation_id="list_inbox",
         parameters=[InboxQuerySerializer],
