@@ -55,7 +55,7 @@ export function buildThread({ response, ...overrides }: ThreadOverrides = {}): T
     other_read_sequence: 0,
     read_only_reason: null,
     request: buildStayRequest(),
-    response: buildOffer({ id: 'response-1', ...response }),
+    response: buildOffer(response),
     ...overrides,
   };
 }

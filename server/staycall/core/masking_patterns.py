@@ -57,7 +57,7 @@ _DATE = rf"""
       # After an area code, these two forms are the rest of a phone number.
       | (?<![\d)][ ]) {_DAY} (?: - {_MONTH} - (?:{_SHORT_YEAR}) | [ ] {_MONTH} [ ] {_YEAR} ) )
 """
-_DATES = rf"(?: (?: {_DATE} | {_DAY} ) \.? - )? {_DATE}"
+_DATES = rf"(?: (?: {_DATE} | {_DAY} ) \.? - | {_YEAR}-\d\d-\d\d / )? {_DATE}"
 
 _HOUR = r"(?:2[0-4]|[01]?\d)"
 _TIME = rf"{_HOUR} [:h.] [0-5]\d (?: :[0-5]\d )?"

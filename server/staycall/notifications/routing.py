@@ -3,4 +3,5 @@ from django.urls import path
 
 from staycall.notifications.consumers import EventConsumer
 
-websocket_router = URLRouter([path("ws", EventConsumer.as_asgi())])
+# The stubs of `path` accept only Django views, although Channels documents this use.
+websocket_router = URLRouter([path("ws", EventConsumer.as_asgi())])  # type: ignore[arg-type, list-item]

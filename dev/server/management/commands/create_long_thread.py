@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from django.core.management.base import BaseCommand, CommandParser
 from django.db import transaction
@@ -14,11 +15,11 @@ class Command(BaseCommand):
     help = 'Extends a thread to --count messages, named "Message 2", "Message 3" and so on.'
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--response", required=True, help="A response that has a thread.")
+        parser.add_argument("--response", type=UUID, required=True, help="It must have a thread.")
         parser.add_argument("--count", type=int, required=True)
 
     @transaction.atomic
-    def handle(self, *arguments: Any, response: str, count: int, **options: Any) -> None:
+    def handle(self, *arguments: Any, response: UUID, count: int, **options: Any) -> None:
         thread = Thread.objects.get(response_id=response)
         now = timezone.now()
         thread.messages.update(created_at=now - count * MESSAGE_INTERVAL)

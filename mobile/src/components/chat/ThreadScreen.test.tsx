@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { useLiveUpdates } from '@/hooks/use-live-updates';
@@ -29,9 +29,8 @@ async function openThread({ thread = buildThread(), messages = [] as Message[] }
   mockMessagePages(messages);
   const readCalls = mockApi('post', '/responses/:id/thread/read');
   const app = renderScreen(<LiveThreadScreen />);
-  await screen.findByRole('button', { name: 'Report or block' });
   getLatestSocket().accept();
-  await act(() => queryClient.refetchQueries());
+  await screen.findByRole('button', { name: 'Report or block' });
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   return { ...app, readCalls };
 }
@@ -187,5 +186,6 @@ test('a long press on a message offers to copy it', async () => {
   await userEvent.longPress(screen.getByRole('button', { name: /Message 1$/ }));
   await userEvent.press(await screen.findByText('Copy text'));
 
+  await waitFor(() => expect(screen.queryByText('Copy text')).toBeNull());
   expect(setStringAsync).toHaveBeenCalledWith('Message 1');
 });

@@ -54,6 +54,7 @@ def test_number_that_contains_a_date_or_round_amount_is_masked(number):
     "text",
     [
         "03/12/2027-03/15/2027 works",
+        "2027-07-10/2027-07-13",
         "Flights FR8342/FR8343 on 12-15/03/2027",
         "Open 9.00-12.30 14.00-18.00",
         "It costs 125.000.000 VND a month",
