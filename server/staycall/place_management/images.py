@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import IO
 
 from pi_heif import register_heif_opener
-from PIL import Image, ImageCms, ImageOps
+from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from staycall.core.errors import FieldError
 
@@ -34,7 +34,7 @@ def encode_photo(upload: IO[bytes]) -> EncodedPhoto:
             "file", "A photo can be at most 50 megapixels.", code="photo_too_many_pixels"
         ) from error
     # The decoders report damaged input with all of these.
-    except (OSError, ValueError, EOFError, SyntaxError, RuntimeError) as error:
+    except (OSError, ValueError, EOFError, IndexError, SyntaxError, RuntimeError) as error:
         raise FieldError(
             "file",
             "This file is not a photo that we can read. Use JPEG, HEIC, PNG, WebP or AVIF.",
@@ -52,6 +52,7 @@ def _decode_image(upload: IO[bytes]) -> Image.Image:
     if image.width * image.height > MAX_PHOTO_PIXELS:
         raise Image.DecompressionBombError(f"{image.size} exceeds {MAX_PHOTO_PIXELS} pixels.")
     icc_profile = image.info.get("icc_profile")
+    orientation = image.getexif().get(ExifTags.Base.Orientation)
 
     if image.mode.startswith("I"):
         # `convert` clips 16-bit samples instead of scaling them.
@@ -60,12 +61,13 @@ def _decode_image(upload: IO[bytes]) -> Image.Image:
         image = image.convert("RGBA")
     # Resizing comes first, since it lets the JPEG decoder skip most of its work.
     image.thumbnail((LARGE_EDGE_PIXELS, LARGE_EDGE_PIXELS), reducing_gap=1.0)
-    image = ImageOps.exif_transpose(image)
 
     opaque_image = Image.new("RGB", image.size, "white")
     alpha = image.getchannel("A") if image.mode == "RGBA" else None
     opaque_image.paste(_convert_to_srgb(image, icc_profile), mask=alpha)
-    return opaque_image
+    # On the source image `exif_transpose` would rewrite all other tags, and fail on odd ones.
+    opaque_image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(opaque_image)
 
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:

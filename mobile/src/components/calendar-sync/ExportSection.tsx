@@ -61,6 +61,7 @@ export function ExportSection({ placeId, exportUrl }: { placeId: string; exportU
             variant="ghost"
             size="medium"
             label={t('sync.reset')}
+            className="grow"
             onPress={() => setIsConfirming(true)}
           />
         </View>

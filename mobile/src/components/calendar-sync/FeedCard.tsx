@@ -1,9 +1,10 @@
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Card, IconTile, Notice, Text } from '@/components/ui';
+import { Badge, Button, Card, IconButton, IconTile, Notice, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
 import { formatRelativeTime } from '@/lib/instants';
@@ -56,23 +57,21 @@ export function FeedCard({ placeId, feed, onDisconnect }: FeedCardProps) {
           {t('sync.keptNights', { count })}
         </Text>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row items-center gap-2">
         <Button
           variant="secondary"
           size="medium"
           icon={RefreshCw}
           label={t('sync.syncNow')}
           accessibilityLabel={t('sync.syncLabel', { hostname })}
-          className="grow"
+          className="flex-1"
           loading={isSyncing}
           disabled={!isOnline}
           onPress={() => sync.mutate(undefined, { onError: toastError })}
         />
-        <Button
-          variant="ghost"
-          size="medium"
-          label={t('sync.remove')}
-          accessibilityLabel={t('sync.removeLabel', { hostname })}
+        <IconButton
+          icon={Trash}
+          label={t('sync.removeLabel', { hostname })}
           onPress={onDisconnect}
         />
       </View>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow, SectionHeader, Text } from '@/components/ui';
 import {
   countNights,
+  formatDate,
   formatDateRange,
   formatMonth,
   formatNights,
@@ -43,7 +44,10 @@ export function MonthPeriods({ placeId, calendar, month, onSelectRange }: MonthP
     return joinDetails(
       formatNights(countNights(firstNight, lastNight) + 1),
       booking
-        ? t('calendar.bookedBy', { name: booking.traveller_name })
+        ? t('calendar.bookedBy', {
+            name: booking.traveller_name,
+            checkOut: formatDate(booking.check_out),
+          })
         : t(`calendar.reasons.${reason}`),
     );
   }

@@ -84,7 +84,7 @@ export function SelectionBar({ placeId, selection, onClear }: SelectionBarProps)
             <Button
               variant={canBlock ? 'secondary' : 'primary'}
               label={t('calendar.free', { count: freeableNights.length })}
-              className="grow"
+              className="grow px-3"
               loading={freeing.isPending}
               disabled={!isOnline || blocking.isPending}
               onPress={freeNights}
@@ -93,7 +93,7 @@ export function SelectionBar({ placeId, selection, onClear }: SelectionBarProps)
           {canBlock && (
             <Button
               label={t('calendar.block', { count: blockableNights.length })}
-              className="grow"
+              className="grow px-3"
               loading={blocking.isPending}
               disabled={!isOnline || freeing.isPending}
               onPress={blockNights}

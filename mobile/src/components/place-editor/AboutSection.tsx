@@ -2,11 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChipGroup, Field, FormTextField, SectionHeader } from '@/components/ui';
-import { PLACE_TYPE_ICONS, type PlaceType } from '@/lib/place-attributes';
+import { PLACE_TYPE_ICONS, PLACE_TYPES } from '@/lib/place-attributes';
 
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, type SectionProps } from './place-form';
-
-const PLACE_TYPES = Object.keys(PLACE_TYPE_ICONS) as PlaceType[];
 
 export function AboutSection({ control }: SectionProps) {
   const { t } = useTranslation(['places', 'common']);

@@ -2,11 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, ChipRow, SectionHeader } from '@/components/ui';
-import { AMENITY_ICONS, type Amenity } from '@/lib/place-attributes';
+import { AMENITIES, AMENITY_ICONS, type Amenity } from '@/lib/place-attributes';
 
 import type { SectionProps } from './place-form';
-
-const AMENITIES = Object.keys(AMENITY_ICONS) as Amenity[];
 
 export function AmenitiesSection({ control }: SectionProps) {
   const { t } = useTranslation(['places', 'common']);

@@ -3,19 +3,20 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, ChipGroup, FormTextField, SectionHeader, SelectField, Sheet } from '@/components/ui';
+import { Card, Chip, FormTextField, SectionHeader, SelectField, Sheet } from '@/components/ui';
 import { formatClockTime } from '@/lib/dates';
 
 import { MAX_TEXT_LENGTH, type SectionProps } from './place-form';
 
+/** Returns each half hour from `firstHour`:00 to `lastHour`:30, in the API's format. */
 function listHalfHours(firstHour: number, lastHour: number): string[] {
-  return Array.from({ length: (lastHour - firstHour) * 2 + 1 }, (_, index) => {
+  return Array.from({ length: (lastHour - firstHour + 1) * 2 }, (_, index) => {
     const hour = String(firstHour + Math.floor(index / 2)).padStart(2, '0');
     return `${hour}:${index % 2 === 0 ? '00' : '30'}:00`;
   });
 }
 
-const TIMES = { check_in_time: listHalfHours(8, 22), check_out_time: listHalfHours(6, 18) };
+const TIMES = { check_in_time: listHalfHours(8, 21), check_out_time: listHalfHours(6, 17) };
 
 interface TimeFieldProps extends SectionProps {
   name: keyof typeof TIMES;
@@ -40,12 +41,18 @@ function TimeField({ control, name, label }: TimeFieldProps) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title={label}>
-        <ChipGroup
-          wrap
-          value={field.value}
-          onChange={selectTime}
-          options={TIMES[name].map((value) => ({ value, label: formatClockTime(value) }))}
-        />
+        <View role="radiogroup" className="-mx-1 flex-row flex-wrap">
+          {TIMES[name].map((time) => (
+            <View key={time} className="w-1/4 min-w-[72px] items-center">
+              <Chip
+                role="radio"
+                label={formatClockTime(time)}
+                selected={time === field.value}
+                onPress={() => selectTime(time)}
+              />
+            </View>
+          ))}
+        </View>
       </Sheet>
     </View>
   );

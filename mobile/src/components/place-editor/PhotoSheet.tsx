@@ -53,7 +53,12 @@ export function PhotoSheet({ draft, photos, onClose }: PhotoSheetProps) {
       title={t('photos.label', { number: index + 1 })}
     >
       <View className="h-48 overflow-hidden rounded-card bg-neutral-tint">
-        <Image source={draft?.uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={draft?.uri}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       </View>
       <View>
         {moves.map(({ title, icon, targetIndex }) => (

@@ -31,7 +31,12 @@ export function PhotoTile({ draft, index, isUploading, onPress }: PhotoTileProps
         onPress={onPress}
         className={`overflow-hidden bg-neutral-tint ${isCover ? 'h-48 rounded-card' : 'h-24 rounded-tile'}`}
       >
-        <Image source={draft.uri} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={draft.uri}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
         {isUploading && (
           <View className="absolute inset-0 items-center justify-center bg-scrim/50">
             <Spinner color="onPrimary" />

@@ -34,10 +34,14 @@ function PickerContent({ initialPin, onConfirm, onClose }: PickerProps) {
   const [camera, setCamera] = useState<MapCamera | null>(
     initialPin && { center: initialPin, radiusKm: STREET_RADIUS_KM },
   );
+  const shownCamera = camera ?? initialCenter?.camera ?? WORLD_CAMERA;
 
   function dropPin(coordinate: Coordinate) {
     haptics.select();
     setPin(coordinate);
+    // Zooming in on the first pin invites the host to place it exactly.
+    if (!pin && shownCamera !== WORLD_CAMERA)
+      setCamera({ center: coordinate, radiusKm: STREET_RADIUS_KM });
   }
 
   function dropPinAtDevice(coordinate: Coordinate) {
@@ -50,7 +54,7 @@ function PickerContent({ initialPin, onConfirm, onClose }: PickerProps) {
       <View className="flex-1">
         <MapSurface
           accessibilityLabel={t('pinPicker.map')}
-          camera={camera ?? initialCenter?.camera ?? WORLD_CAMERA}
+          camera={shownCamera}
           insets={{ top: toolbarTop + spacing.touchTarget, bottom: 0 }}
           pin={pin}
           onPinChange={dropPin}

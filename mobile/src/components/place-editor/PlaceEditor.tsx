@@ -84,7 +84,7 @@ export function PlaceEditor({ place }: { place?: OwnPlace }) {
 
   function confirmWithdrawal() {
     setWithdrawalCause(null);
-    void form.handleSubmit((values) => save(values))();
+    void form.handleSubmit(save)();
   }
 
   function reportInvalidFields({ name, pin, address }: FieldErrors<PlaceFormInput>) {

@@ -48,14 +48,10 @@ export function useSavePlace({ placeId, form, photos, onSaved }: SaveOptions) {
 
   const mutation = useMutation({
     mutationFn: savePlace,
-    onSuccess: ({ place, failedUploadCount }) => {
-      if (failedUploadCount === 0) {
-        haptics.success();
-        onSaved(place);
-      } else {
-        haptics.warn();
-        toast.error(t('photos.someFailed', { count: failedUploadCount }));
-      }
+    onSuccess: ({ failedUploadCount }) => {
+      if (failedUploadCount === 0) return haptics.success();
+      haptics.warn();
+      toast.error(t('photos.someFailed', { count: failedUploadCount }));
     },
     onError: (error) => {
       haptics.warn();
@@ -64,5 +60,14 @@ export function useSavePlace({ placeId, form, photos, onSaved }: SaveOptions) {
     onSettled: invalidatePlaceData,
   });
 
-  return { save: mutation.mutate, isSaving: mutation.isPending, isStored: storedId !== undefined };
+  // Unlike the callbacks above, this one is skipped if the host has left during the upload.
+  function save(values: PlaceFormOutput) {
+    mutation.mutate(values, {
+      onSuccess: ({ place, failedUploadCount }) => {
+        if (failedUploadCount === 0) onSaved(place);
+      },
+    });
+  }
+
+  return { save, isSaving: mutation.isPending, isStored: storedId !== undefined };
 }

@@ -16,7 +16,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { formatCount, joinDetails } from '@/lib/text';
+import { getCountOptions, joinDetails } from '@/lib/text';
 import { flattenPages } from '@/services/pagination';
 import { usePlaceCounts, usePlaces } from '@/services/places';
 
@@ -46,8 +46,8 @@ export function MyPlacesScreen() {
   const hasManyPlaces =
     isFiltered || Math.max(activeCount + pausedCount, places.length) > MAX_CARD_COUNT;
   const summary = joinDetails(
-    activeCount > 0 ? t('list.activeCount', { formattedCount: formatCount(activeCount) }) : '',
-    pausedCount > 0 ? t('list.pausedCount', { formattedCount: formatCount(pausedCount) }) : '',
+    activeCount > 0 ? t('list.activeCount', getCountOptions(activeCount)) : '',
+    pausedCount > 0 ? t('list.pausedCount', getCountOptions(pausedCount)) : '',
   );
 
   function clearFilters() {

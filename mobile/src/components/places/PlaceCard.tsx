@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { PlaceCover } from '@/components/illustrations';
+import { PlacePicture } from '@/components/illustrations';
 import { Badge, Card, IconButton, Rating, Skeleton, Text, Touchable } from '@/components/ui';
 import { joinDetails } from '@/lib/text';
 import type { OwnPlaceSummary } from '@/services/places';
@@ -23,17 +23,6 @@ function StatusBadge({ place }: PlaceProps) {
   const { t } = useTranslation('places');
   const status = getStatus(place);
   return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
-}
-
-function Cover({ place, className }: PlaceProps & { className: string }) {
-  return (
-    <PlaceCover
-      placeId={place.id}
-      placeType={place.place_type}
-      photoUrl={place.cover_photo?.thumbnail_url}
-      className={className}
-    />
-  );
 }
 
 function CalendarButton({ place }: PlaceProps) {
@@ -57,7 +46,7 @@ export function PlaceCard({ place }: PlaceProps) {
   return (
     <Card padded={false}>
       <Touchable onPress={() => router.push(`/places/${place.id}`)}>
-        <Cover place={place} className="h-40" />
+        <PlacePicture place={place} className="h-40" />
         <View className="gap-0.5 py-3.5 pl-4 pr-[72px]">
           <Text variant="subheading" numberOfLines={2}>
             {place.name}
@@ -86,7 +75,7 @@ export function PlaceRow({ place }: PlaceProps) {
         className="flex-1 flex-row items-center gap-3 p-3"
         onPress={() => router.push(`/places/${place.id}`)}
       >
-        <Cover place={place} className="h-[72px] w-[72px] rounded-tile" />
+        <PlacePicture place={place} className="h-[72px] w-[72px] rounded-tile" />
         <View className="flex-1 gap-1">
           <Text variant="label" numberOfLines={2}>
             {place.name}

@@ -26,7 +26,7 @@ def build_export(place: Place) -> bytes:
         event.add("dtend", check_out)
         event.add("summary", "Not available")
         calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())
 
 
 def _merge_nights(sorted_nights: Iterable[date]) -> list[tuple[date, date]]:

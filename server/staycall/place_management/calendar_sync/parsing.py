@@ -35,7 +35,9 @@ def parse_nights(
 
 
 def _parse_events(content: bytes) -> list[Event]:
-    calendar = Calendar.from_ical(content)
+    # icalendar accepts neither a lone CR as a line ending nor spaces after a date.
+    lines = [line.rstrip() for line in content.splitlines() if line.strip()]
+    calendar = Calendar.from_ical(b"\r\n".join(lines))
     if not isinstance(calendar, Calendar):
         raise ValueError(f"The root component is {calendar.name}, not VCALENDAR.")
     events = [

@@ -8,6 +8,7 @@ from django.utils import timezone
 
 from staycall.accounts.models import User
 from staycall.core.errors import FieldError, LimitExceededError
+from staycall.core.task_queue import enqueue_on_commit
 from staycall.place_management.selectors import lock_own_place
 from staycall.place_management.tasks import import_calendar_feed
 from staycall.places.models import BlockedDate, CalendarFeed
@@ -57,4 +58,4 @@ def _request_import(feed: CalendarFeed) -> None:
     feed.next_sync_at = timezone.now()
     feed.is_sync_requested = True
     feed.save(update_fields=["next_sync_at", "is_sync_requested"])
-    transaction.on_commit(lambda: import_calendar_feed.delay(str(feed.id)), robust=True)
+    enqueue_on_commit(import_calendar_feed.s(str(feed.id)))

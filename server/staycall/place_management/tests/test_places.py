@@ -4,13 +4,13 @@ import pytest
 from django.utils import timezone
 
 from staycall.accounts.tests.factories import UserFactory
-from staycall.bookings.services import cancel_booking
+from staycall.bookings.services import cancel_booking, create_booking
 from staycall.bookings.tests.factories import book_stay
-from staycall.core.errors import LimitExceededError
+from staycall.core.errors import ConflictError, LimitExceededError
 from staycall.core.tests.api import get_error
 from staycall.core.tests.concurrency import run_concurrently
 from staycall.place_management.services.blocked_dates import update_blocked_dates
-from staycall.place_management.services.places import create_place
+from staycall.place_management.services.places import create_place, delete_place
 from staycall.places.models import CalendarFeed, Place
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.tests.factories import PlaceResponseFactory
@@ -287,3 +287,15 @@ def test_place_with_a_confirmed_booking_cannot_be_deleted(host_client, place):
     response = host_client.delete(f"/places/{place.id}")
 
     assert get_error(response) == (409, "delete_blocked_by_booking", None)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_only_one_of_a_concurrent_booking_and_deletion_succeeds(host, place):
+    offer = PlaceResponseFactory(place=place, state="accepted")
+
+    results = run_concurrently(
+        lambda: create_booking(traveller=offer.request.traveller, response_id=offer.id),
+        lambda: delete_place(host=host, place_id=place.id),
+    )
+
+    assert sum(isinstance(result, ConflictError) for result in results) == 1

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from django.http import FileResponse, Http404, HttpRequest
+from django.http import Http404, HttpRequest, HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.cache import patch_cache_control
 from django.views.decorators.http import require_safe
@@ -78,11 +78,12 @@ class PhotoView(AuthenticatedView):
 
 
 @require_safe
-def serve_photo(request: HttpRequest, photo_id: UUID, size: str) -> FileResponse:
+def serve_photo(request: HttpRequest, photo_id: UUID, size: str) -> HttpResponse:
     """Serve a stored file. Its random name is the access control, as image views send no token."""
     photo = get_object_or_404(PlacePhoto, id=photo_id, hidden_at=None)
     try:
-        response = FileResponse(getattr(photo, size).open())
+        with getattr(photo, size).open() as file:
+            response = HttpResponse(file.read(), content_type="image/jpeg")
     except FileNotFoundError as error:
         raise Http404 from error
     patch_cache_control(response, public=True, max_age=PHOTO_CACHE_SECONDS)
