@@ -5,6 +5,7 @@ import { t } from 'i18next';
 export type Instant = string;
 
 const DEADLINE_IN_HOURS_LIMIT = 48;
+const URGENT_DEADLINE_HOURS = 24;
 
 /** Returns "14:02". */
 export function formatTime(instant: Instant): string {
@@ -37,6 +38,10 @@ export function formatRelativeTime(instant: Instant, now: Date | number = Date.n
 /** Returns the fractional hours from `now` to `instant`, negative once it has passed. */
 export function getHoursUntil(instant: Instant, now: Date | number = Date.now()): number {
   return dayjs(instant).diff(now, 'hour', true);
+}
+
+export function isDeadlineUrgent(deadline: Instant, now: Date | number): boolean {
+  return getHoursUntil(deadline, now) < URGENT_DEADLINE_HOURS;
 }
 
 /** Returns "Closes in 9 h". It rounds down, so it never promises more time than is left. */

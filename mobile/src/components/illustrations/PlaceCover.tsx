@@ -63,7 +63,7 @@ export function PlaceCover({ placeId, placeType, photoUrl, className }: PlaceCov
       {photoUrl && photoUrl !== failedUrl ? (
         <Image
           source={photoUrl}
-          alt=""
+          accessibilityLabel=""
           recyclingKey={photoUrl}
           contentFit="cover"
           transition={motion.base.duration}

@@ -62,6 +62,7 @@ function CalendarContent({ placeId, calendar, range, onSelectRange }: CalendarCo
       )}
       <Card className="gap-2 px-3">
         <Calendar
+          fixedHeight={false}
           minDate={calendar.first_date}
           maxDate={calendar.last_date}
           range={range}

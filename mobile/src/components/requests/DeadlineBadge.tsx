@@ -2,9 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 
 import { Badge } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { formatDeadline, getHoursUntil } from '@/lib/instants';
-
-const URGENT_HOURS = 24;
+import { formatDeadline, isDeadlineUrgent } from '@/lib/instants';
 
 interface DeadlineBadgeProps {
   deadline: string;
@@ -14,7 +12,7 @@ interface DeadlineBadgeProps {
 
 export function DeadlineBadge({ deadline, onlyWhenUrgent = false }: DeadlineBadgeProps) {
   const now = useNow();
-  const isUrgent = getHoursUntil(deadline, now) < URGENT_HOURS;
+  const isUrgent = isDeadlineUrgent(deadline, now);
   if (onlyWhenUrgent && !isUrgent) return null;
   return (
     <Badge

@@ -23,8 +23,7 @@ import { Text } from './Text';
 const DAYS_PER_WEEK = 7;
 // The library draws a day 50 units wide, so this scale makes a week fill the given width.
 const SCALE_FACTOR = 50 * DAYS_PER_WEEK;
-// Six weeks and the weekday row: the content below stays still from month to month.
-const GRID_MIN_HEIGHT = 312;
+const SIX_WEEK_GRID_HEIGHT = 312;
 
 interface CalendarProps {
   minDate: CalendarDate;
@@ -36,6 +35,8 @@ interface CalendarProps {
   /** A day of the first month shown. Defaults to the start of `range`, then to `minDate`. */
   initialDate?: CalendarDate;
   onMonthChange?: (monthStart: CalendarDate) => void;
+  /** Reserves six weeks, so that a sheet keeps its height from month to month. */
+  fixedHeight?: boolean;
 }
 
 /** A controlled month calendar: it reports each tapped day and draws the `range` it is given. */
@@ -48,6 +49,7 @@ export function Calendar({
   isDateDisabled,
   initialDate,
   onMonthChange,
+  fixedHeight = true,
 }: CalendarProps) {
   const { t } = useTranslation('common');
   const { colors } = useTheme();
@@ -101,7 +103,7 @@ export function Calendar({
           onPress={() => changeMonth(1)}
         />
       </View>
-      <View style={{ minHeight: GRID_MIN_HEIGHT }}>
+      <View style={{ minHeight: fixedHeight ? SIX_WEEK_GRID_HEIGHT : 0 }}>
         <CalendarPicker
           ref={pickerRef}
           startFromMonday
@@ -128,7 +130,7 @@ export function Calendar({
           disabledDatesTextStyle={{
             fontSize: typography.body.fontSize,
             color: colors.muted,
-            opacity: 0.5,
+            textDecorationLine: 'line-through',
           }}
           selectedDayColor="transparent"
           todayBackgroundColor="transparent"

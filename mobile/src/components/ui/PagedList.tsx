@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +23,8 @@ interface PagedListProps<Item> {
   gap?: number;
   /** Replaces `query.refetch` when a pull must refresh more than the list. */
   onRefresh?: () => Promise<unknown>;
+  /** A keyboard-aware scroll view, for rows that hold inputs. */
+  renderScrollComponent?: FlashListProps<Item>['renderScrollComponent'];
   testID?: string;
 }
 

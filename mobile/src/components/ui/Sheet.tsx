@@ -8,10 +8,9 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { radii, useTheme } from '@/theme';
 
 import { runAfterSheetsClose, trackClosingSheet } from './closing-sheets';
@@ -20,7 +19,6 @@ import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
 const BACKDROP_OPACITY = 0.6;
-const RESIZE_SETTLE_DELAY_MS = 50;
 
 interface SheetContentProps extends PropsWithChildren {
   title: string;
@@ -68,10 +66,9 @@ interface SheetModalProps extends PropsWithChildren {
 function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps) {
   const { colors } = useTheme();
   const sheetRef = useRef<ActionSheetRef>(null);
-  // The library repositions a sheet only when the sheet's own size changes. One point of padding
-  // that lasts until a window resize (split screen, a foldable) has settled makes it do so.
-  const windowHeight = useWindowDimensions().height;
-  const isResizing = useDebouncedValue(windowHeight, RESIZE_SETTLE_DELAY_MS) !== windowHeight;
+  // The library repositions a sheet only when the sheet's own size changes. One point of padding,
+  // toggled after each resize of the window (split screen, a foldable), makes it do so.
+  const [windowLayoutCount, setWindowLayoutCount] = useState(0);
   // The library's swipe gesture keeps the callbacks of its first render.
   const latestProps = useRef({ visible, onDismiss });
 
@@ -103,12 +100,20 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
       backdropProps={{ accessible: false, focusable: false, 'aria-hidden': true }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 10, backgroundColor: colors.border }}
       containerStyle={{
-        paddingTop: isResizing ? 1 : 0,
+        paddingTop: windowLayoutCount % 2,
         backgroundColor: colors.card,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
       }}
-      ExtraOverlayComponent={visible && <ToastOutlet />}
+      ExtraOverlayComponent={
+        <>
+          <View
+            className="pointer-events-none absolute inset-0"
+            onLayout={() => setWindowLayoutCount((count) => count + 1)}
+          />
+          {visible && <ToastOutlet />}
+        </>
+      }
     >
       <View
         onAccessibilityEscape={onDismiss}

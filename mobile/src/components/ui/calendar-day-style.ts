@@ -57,7 +57,6 @@ export function getDayStyle(options: DayStyleOptions): DayStyle {
     textStyle: dayColors && {
       color: dayColors.text,
       fontFamily: fonts.bold,
-      opacity: 1,
       // Neutral is close to the card's colour, so a line marks such a day as well.
       textDecorationLine: options.tone === 'neutral' ? 'line-through' : 'none',
     },
