@@ -11,3 +11,5 @@ threads = 4
 keepalive = 75
 # Invalid settings then stop the master, and the workers share the loaded code.
 preload_app = True
+# Its default path is in the home directory, where two instances would share it.
+control_socket_disable = True

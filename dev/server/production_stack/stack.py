@@ -67,9 +67,10 @@ class ProductionStack:
             partial(is_port_open, redis_port),
         )
         self.http_servers = [self._define_http_server(port) for port in http_ports]
+        socket_options = f"--host {HOST} --port {socket_port} --ws-max-size 4096"
         self.socket_server = self._define(
             "uvicorn",
-            _build_command(f"uvicorn config.asgi:application --host {HOST} --port {socket_port}"),
+            _build_command(f"uvicorn config.asgi:application --workers 1 {socket_options}"),
             partial(is_port_open, socket_port),
         )
         self.workers = {queue: self._define_worker(queue) for queue in QUEUES}

@@ -98,8 +98,6 @@ EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 
 PUSH_SENDER = "staycall.notification_delivery.push.expo.ExpoPushSender"
-EXPO_PUSH_URL = env.str("EXPO_PUSH_URL", default="https://exp.host/--/api/v2/push")
-EXPO_ACCESS_TOKEN = env.str("EXPO_ACCESS_TOKEN", default="")
 
 LOGGING = {
     "version": 1,

@@ -1,4 +1,4 @@
-"""Celery: queues, acknowledgement and periodic tasks.
+"""Background work: the outbox, the push service, Celery's queues and its periodic tasks.
 
 The queue `bulk` takes the work that grows with a request's reach, `mail` takes SMTP, and `default`
 the rest. Each has its own workers, so that a fan-out delays neither a message nor a sign-in mail.
@@ -10,6 +10,9 @@ from config.settings.environment import env
 
 # An outbox event that is undelivered after this long is enqueued again.
 OUTBOX_RETRY_DELAY = timedelta(seconds=env.int("OUTBOX_RETRY_SECONDS", default=30))
+
+EXPO_PUSH_URL = env.str("EXPO_PUSH_URL", default="https://exp.host/--/api/v2/push")
+EXPO_ACCESS_TOKEN = env.str("EXPO_ACCESS_TOKEN", default="")
 
 CELERY_TASK_DEFAULT_QUEUE = "default"
 # The outbox and the periodic tasks name a queue with each call.

@@ -2,6 +2,7 @@ from typing import Any
 
 import psycopg
 from django.db.backends.postgresql import base
+from psycopg_pool import ConnectionPool
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
@@ -10,6 +11,8 @@ class DatabaseWrapper(base.DatabaseWrapper):
     With CONN_HEALTH_CHECKS the pool finds them one at a time and sleeps 1, 2, 4 and more seconds
     in between, so the first request after a PostgreSQL restart would time out.
     """
+
+    pool: ConnectionPool[Any] | None
 
     def get_new_connection(self, conn_params: dict[str, Any]) -> Any:
         connection = super().get_new_connection(conn_params)
