@@ -56,7 +56,6 @@ function MinimumBudgetForm({ preferences, onSaved }: MinimumBudgetFormProps) {
         label={t('settings.minimumBudget.field')}
         hint={t('settings.minimumBudget.hint')}
         currency={preferences}
-        size="compact"
       />
       <OfflineNote message={t('settings.offline')} />
       <Button

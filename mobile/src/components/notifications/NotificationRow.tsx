@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card, IconTile, Text } from '@/components/ui';
-import { formatRelativeTime } from '@/lib/instants';
+import { formatTime } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import type { Notification } from '@/services/notifications';
 
@@ -20,7 +20,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
   const title = formatNotificationTitle(notification);
   const details = formatNotificationDetails(notification);
   const footnote = joinDetails(
-    formatRelativeTime(notification.created_at),
+    formatTime(notification.created_at),
     notification.role === 'host' ? t('activity.hosting') : undefined,
   );
   const label = joinDetails(isNew ? t('activity.new') : undefined, title, details, footnote);

@@ -56,7 +56,7 @@ export function QuietHoursFields({ preferences, disabled, onChange }: QuietHours
         disabled={disabled}
       />
       {preferences.quiet_hours_enabled && (
-        <View className={`gap-2 px-4 pb-4 ${disabled ? 'opacity-60' : ''}`}>
+        <View className="gap-2 px-4 pb-4">
           <View className="flex-row gap-3">
             {BOUNDARIES.map((boundary) => (
               <SelectField
