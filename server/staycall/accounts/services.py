@@ -36,6 +36,12 @@ def create_session_token(user: User) -> str:
     return str(token)
 
 
+@transaction.atomic
+def sign_up(*, email: str, password: str) -> str:
+    """Create an account and return its first bearer token."""
+    return create_session_token(create_user(email=email, password=password))
+
+
 def sign_in_with_password(*, email: str, password: str) -> str:
     """Return a new bearer token, or raise a 401."""
     user = User.objects.filter(email=email).first()

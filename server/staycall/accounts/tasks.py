@@ -8,7 +8,7 @@ from staycall.accounts.sign_in_codes import issue_sign_in_secrets
 from staycall.core.mail import Mail, MailAction, build_app_link, send_branded_mail
 
 
-@shared_task(queue="mail", autoretry_for=(OSError,), retry_backoff=5, max_retries=5)
+@shared_task(autoretry_for=(OSError,), retry_backoff=5, max_retries=5)
 def send_sign_in_mail(email: str) -> None:
     """The secrets are issued here and not by the caller, so that the broker never holds them."""
     secrets = issue_sign_in_secrets(email)

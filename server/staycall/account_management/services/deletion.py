@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 from django.contrib.admin.models import LogEntry
 from django.db import transaction
 from django.db.models import Q
@@ -55,8 +57,8 @@ def _erase_identity(user: User) -> None:
     SignInCode.objects.filter(email=user.email).delete()
     UserBlock.objects.filter(Q(blocker=user) | Q(blocked=user)).delete()
     LogEntry.objects.filter(object_id=str(user.id)).update(object_repr=DELETED_USER_NAME)
-    # The address is unique, and the real one must be free for a new account.
-    user.email = f"{user.id}@deleted.invalid"
+    # The column is unique, so the replacement is one that nobody can have registered.
+    user.email = f"{uuid4()}@deleted.invalid"
     user.display_name = DELETED_USER_NAME
     user.phone = user.country = ""
     user.set_unusable_password()

@@ -20,7 +20,7 @@ class SignUpView(PublicView):
     def post(self, request: Request) -> Response:
         credentials = validate_input(serializers.SignUpSerializer, request.data)
         limits.count_sign_up(get_client_ip(request))
-        token = services.create_session_token(services.create_user(**credentials))
+        token = services.sign_up(**credentials)
         return Response({"token": token}, status.HTTP_201_CREATED)
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Callable
 from functools import reduce
 from operator import or_
-from typing import Any, cast
+from typing import Any, ClassVar, cast
 from uuid import UUID
 
 from django.contrib import admin
@@ -38,12 +38,13 @@ class ReadOnlyAdmin(admin.ModelAdmin[Any]):
     show_facets = admin.ShowFacets.NEVER
     list_per_page = 50
     # Sorting by a column without an index would read the whole table.
-    ordering: tuple[str, ...] = ("pk",)
+    ordering: ClassVar[tuple[str, ...]] = ("pk",)
     sortable_by = ()
     # The fields that a search for an id, and one for an account's e-mail address, compare.
     id_fields: tuple[str, ...] = ("id",)
     user_fields: tuple[str, ...]
-    search_fields: tuple[str, ...] = ("=id",)
+    # The admin shows its search box only while this is not empty.
+    search_fields: ClassVar[tuple[str, ...]] = ("id",)
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return False
@@ -87,6 +88,12 @@ def _filter_any_field(
 def render_record_link(record: Model) -> str:
     view_name = f"admin:{record._meta.app_label}_{record._meta.model_name}_change"
     return format_html('<a href="{}">{}</a>', reverse(view_name, args=[record.pk]), record)
+
+
+def render_search_link(model: type[Model], record_id: UUID, *, label: str) -> str:
+    """Link to the list of `model`, which has the actions, searched for `record_id`."""
+    view_name = f"admin:{model._meta.app_label}_{model._meta.model_name}_changelist"
+    return format_html('<a href="{}?q={}">{}</a>', reverse(view_name), record_id, label)
 
 
 def build_action(name: str, *, consequence: str, run: Callable[[Any], None]) -> Action:

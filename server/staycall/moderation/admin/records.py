@@ -3,12 +3,11 @@
 import base64
 
 from django.contrib import admin
-from django.urls import reverse
 from django.utils.html import format_html
 
 from staycall.accounts.models import User
 from staycall.bookings.models import Booking
-from staycall.moderation.admin.base import ReadOnlyAdmin, build_action
+from staycall.moderation.admin.base import ReadOnlyAdmin, build_action, render_search_link
 from staycall.moderation.services.suspension import reinstate_user, suspend_user
 from staycall.place_management.services.hiding import hide_photo, hide_place
 from staycall.places.models import Place, PlacePhoto
@@ -71,8 +70,7 @@ class PlaceAdmin(ReadOnlyAdmin):
 
     @admin.display(description="Photos")
     def render_photos_link(self, place: Place) -> str:
-        list_url = reverse("admin:places_placephoto_changelist", query={"q": str(place.id)})
-        return format_html('<a href="{}">Show the photos</a>', list_url)
+        return render_search_link(PlacePhoto, place.id, label="Show the photos")
 
 
 @admin.register(PlacePhoto)

@@ -3,7 +3,12 @@ from django.utils.html import format_html
 from django.utils.text import Truncator
 
 from staycall.messaging.models import Message
-from staycall.moderation.admin.base import ReadOnlyAdmin, build_action, render_record_link
+from staycall.moderation.admin.base import (
+    ReadOnlyAdmin,
+    build_action,
+    render_record_link,
+    render_search_link,
+)
 from staycall.moderation.admin.records import SUSPENSION_CONSEQUENCE
 from staycall.moderation.models import Report, ReportTarget
 from staycall.moderation.services.reports import hide_reported_content, resolve_report
@@ -32,6 +37,7 @@ class ReportAdmin(ReadOnlyAdmin):
         "reporter",
         "created_at",
         "resolved_at",
+        "render_actions_link",
     )
     actions = (
         build_action(
@@ -54,6 +60,10 @@ class ReportAdmin(ReadOnlyAdmin):
     @admin.display(description="Details")
     def truncate_details(self, report: Report) -> str:
         return Truncator(report.details).chars(DETAILS_PREVIEW_LENGTH)
+
+    @admin.display(description="Actions")
+    def render_actions_link(self, report: Report) -> str:
+        return render_search_link(Report, report.id, label="Resolve, hide or suspend")
 
     @admin.display(description="Reported")
     def render_target(self, report: Report) -> str:

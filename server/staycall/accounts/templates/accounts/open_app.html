@@ -10,11 +10,12 @@
     // Parameters arrive in the fragment, which browsers keep out of requests and so out of logs.
     const link = document.querySelector('a');
     link.href += location.hash.replace('#', '?');
-    location.assign(link.href);
+    // Leaving earlier would stop the page from loading on a device without the app.
+    addEventListener('load', () => location.replace(link.href));
   </script>
 {% endblock %}
 
 {% block footnote %}
-  This link works on the phone where Staycall is installed. To sign in from another device, type
-  the code from the e-mail into the app.
+  This link works on the phone where Staycall is installed. If your e-mail has a sign-in code, you
+  can type that into the app instead.
 {% endblock %}

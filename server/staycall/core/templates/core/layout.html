@@ -20,7 +20,7 @@
   <body class="page" style="margin: 0; background: #f3f5f9">
     <table role="presentation" width="100%" style="max-width: 520px; margin: 0 auto; padding: 32px 16px; font: 16px/24px 'DM Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif">
       <tr>
-        <td class="accent" style="padding: 0 4px 16px; color: #b93c0b; font-size: 22px; font-weight: 800">Staycall</td>
+        <td class="text" style="padding: 0 4px 16px; color: #0f1729; font-size: 26px; font-weight: 800">stay<span class="accent" style="color: #b93c0b">call</span></td>
       </tr>
       <tr>
         <td class="card text" style="padding: 28px 24px; background: #ffffff; border: 1px solid #e1e7ef; border-radius: 20px; color: #0f1729; overflow-wrap: anywhere">

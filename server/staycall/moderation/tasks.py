@@ -1,3 +1,0 @@
-from staycall.moderation.mail import send_report_mail
-
-__all__ = ["send_report_mail"]
