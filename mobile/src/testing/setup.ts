@@ -9,6 +9,7 @@ import { configureSession, endSession } from '@/services/session';
 import { createTokenStorage } from './adapters';
 import { API_URL, apiServer } from './api-server';
 import { installFakeWebSocket } from './socket';
+import { trackTimeouts } from './timeouts';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -37,3 +38,6 @@ afterEach(async () => {
 });
 
 afterAll(() => apiServer.close());
+
+// A closing sheet leaves a timeout, which would fire during the next test file and fail it.
+afterAll(trackTimeouts());
