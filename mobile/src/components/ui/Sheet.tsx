@@ -100,7 +100,6 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
       backdropProps={{ accessible: false, focusable: false, 'aria-hidden': true }}
       indicatorStyle={{ width: 40, height: 4, marginTop: 10, backgroundColor: colors.border }}
       containerStyle={{
-        paddingTop: windowLayoutCount % 2,
         backgroundColor: colors.card,
         borderTopLeftRadius: radii.sheet,
         borderTopRightRadius: radii.sheet,
@@ -117,6 +116,7 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
     >
       <View
         onAccessibilityEscape={onDismiss}
+        style={{ paddingTop: windowLayoutCount % 2 }}
         className={`shrink ${visible ? '' : 'pointer-events-none'}`}
       >
         {children}
