@@ -140,6 +140,19 @@ test('one tap widens the radius to the nearest place', async ({ build, openApp }
   await expect(getButton(page, 'Send request')).toBeEnabled();
 });
 
+test('Post again prefills the form at the same price', async ({ build, openApp }) => {
+  await build.createPlace(await build.createUser());
+  const traveller = await build.createUser();
+  const { id } = await build.createRequest(traveller, { budget_minor: 8550 });
+  await expectOk(traveller.api.POST('/requests/{id}/cancel', { params: { path: { id } } }));
+  const page = await openApp(traveller);
+
+  await getButton(page, /Post again/).click();
+
+  await expect(page.getByLabel(BUDGET_LABEL)).toHaveValue('85.50');
+  await expect(page.getByText('Reaches 1 place', { exact: true })).toBeVisible();
+});
+
 test('city search finds "Lisboa" and drops the pin there', async ({ build, openApp }) => {
   const page = await openApp(await build.createUser(), MAP_PATH, { location: null });
   await getButton(page, 'Jump to a city').click();

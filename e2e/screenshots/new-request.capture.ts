@@ -1,4 +1,4 @@
-import { capture, expect, failApi, holdApi, setOffline, test } from '../support';
+import { capture, expect, expectOk, failApi, holdApi, setOffline, test } from '../support';
 import {
   dragRadius,
   getButton,
@@ -63,7 +63,13 @@ test('details step', async ({ build, openApp }) => {
   await capture(page, 'details-loading');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
+  const restorePinApi = await failApi(page, '/geo/pin');
   await page.reload();
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await capture(page, 'details-error');
+
+  await restorePinApi();
+  await getButton(page, 'Try again').click();
   await expect(getVisibleText(page, '12 places in range')).toBeVisible();
   await capture(page, 'details-empty');
 
@@ -92,12 +98,13 @@ test('details step', async ({ build, openApp }) => {
   await capture(page, 'details-offline', { height: 1000 });
 });
 
-test('details step shortly before the deadline', async ({ build, openApp }) => {
-  const page = await openApp(await build.createUser(), MAP_PATH);
-  const pinResponse = await page.waitForResponse(
-    (response) => response.url().includes('/geo/pin') && response.request().method() === 'GET',
+test('details step shortly before the deadline', async ({ area, build, openApp }) => {
+  const traveller = await build.createUser();
+  const query = { lat: area.lat, lng: area.lng };
+  const { earliest_check_in, earliest_expires_at } = await expectOk(
+    traveller.api.GET('/geo/pin', { params: { query } }),
   );
-  const { earliest_check_in, earliest_expires_at } = await pinResponse.json();
+  const page = await openApp(traveller, MAP_PATH);
   await page.clock.setSystemTime(Date.parse(earliest_expires_at) - 3.5 * 3_600_000);
   await getButton(page, 'Next').click();
   await getButton(page, /^Check-in/).click();

@@ -25,7 +25,7 @@ export function RequestMapScreen() {
   if (!isDraftRestored) return <View className="flex-1 bg-map-land" />;
 
   return (
-    <View className="flex-1 bg-map-land">
+    <View className="flex-1 overflow-hidden bg-map-land">
       {/* The back swipe of iOS would take over drags of the map and the slider. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <RequestMap insets={{ top: toolbarTop + spacing.touchTarget, bottom: panelHeight }} />
@@ -37,7 +37,7 @@ export function RequestMapScreen() {
         />
       </View>
       <View
-        className="absolute inset-x-0 bottom-0 max-h-[65%] rounded-t-sheet bg-card pt-5"
+        className="absolute -inset-x-px bottom-0 max-h-[65%] rounded-t-sheet border border-b-0 border-border bg-card pt-5"
         style={{ ...shadows.floating, paddingBottom: safeArea.bottom + spacing.rowGap }}
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
       >
