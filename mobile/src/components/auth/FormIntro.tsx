@@ -1,19 +1,12 @@
 import { View } from 'react-native';
 
-import { type IconComponent, IconTile, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 
-interface FormIntroProps {
-  icon: IconComponent;
-  title: string;
-  message: string;
-}
-
-/** The icon, title and sentence above the form of an onboarding step. */
-export function FormIntro({ icon, title, message }: FormIntroProps) {
+/** The title and sentence above the form of an onboarding step. */
+export function FormIntro({ title, message }: { title: string; message: string }) {
   return (
     <View className="gap-2 pb-2 pt-3">
-      <IconTile icon={icon} />
-      <Text role="heading" variant="title" className="mt-2">
+      <Text role="heading" variant="title">
         {title}
       </Text>
       <Text color="muted">{message}</Text>

@@ -1,4 +1,4 @@
-import { type Href, Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,15 +6,11 @@ import { View } from 'react-native';
 import { Wordmark } from '@/components/illustrations';
 import { Button, EmptyState, Screen, Spinner, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { getStartPath } from '@/lib/route-access';
 import { hasErrorStatus } from '@/services/api-error';
 import { useSignInWithMail } from '@/services/auth';
 import { getErrorMessage } from '@/services/error-messages';
-import { type CurrentUser, useCurrentUser } from '@/services/me';
-
-function getStartPath(user: CurrentUser | undefined): Href {
-  if (!user) return '/sign-in';
-  return user.is_profile_complete ? '/' : '/profile-setup';
-}
+import { useCurrentUser } from '@/services/me';
 
 /** Returns the props of the button that leaves this screen without using the link. */
 function useLeaveAction() {

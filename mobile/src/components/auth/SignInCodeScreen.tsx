@@ -1,5 +1,4 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -67,7 +66,7 @@ function CodeEntry({ email }: { email: string }) {
         </ActionBar>
       }
     >
-      <FormIntro icon={MailCheck} title={t('code.title')} message={t('code.message', { email })} />
+      <FormIntro title={t('code.title')} message={t('code.message', { email })} />
       <CodeField
         label={t('code.label')}
         hint={t('code.hint')}

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -85,7 +84,7 @@ export function SignUpScreen() {
         </ActionBar>
       }
     >
-      <FormIntro icon={UserRoundPlus} title={t('signUp.title')} message={t('signUp.message')} />
+      <FormIntro title={t('signUp.title')} message={t('signUp.message')} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}

@@ -2,7 +2,6 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, BackHeader, Button, ConfirmationSheet, Screen } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
 import { toast } from '@/lib/toast';
 import { type CurrentUser, useCurrentUser } from '@/services/me';
@@ -13,8 +12,7 @@ import { useProfileForm } from './use-profile-form';
 
 function PersonalDetailsForm({ user }: { user: CurrentUser }) {
   const { t } = useTranslation(['profile', 'common']);
-  const isOnline = useIsOnline();
-  const { form, submitProfile, isSaving } = useProfileForm({
+  const { form, submitProfile, canSubmit, isSaving } = useProfileForm({
     display_name: user.display_name,
     country: user.country,
     phone: user.formatted_phone,
@@ -39,7 +37,7 @@ function PersonalDetailsForm({ user }: { user: CurrentUser }) {
           <Button
             label={t('common:actions.save')}
             loading={isSaving}
-            disabled={!isOnline}
+            disabled={!canSubmit}
             onPress={saveDetails}
           />
         </ActionBar>

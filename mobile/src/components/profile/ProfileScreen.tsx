@@ -34,7 +34,9 @@ function IdentityCard({ user }: { user: CurrentUser }) {
       <View className="flex-row items-center gap-4 p-4">
         <Avatar name={user.display_name} size={68} />
         <View className="flex-1 gap-0.5">
-          <Text variant="heading">{user.display_name}</Text>
+          <Text variant="heading" numberOfLines={2}>
+            {user.display_name}
+          </Text>
           <Rating
             average={user.rating_avg}
             count={user.rating_count}

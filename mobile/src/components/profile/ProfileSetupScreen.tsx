@@ -1,10 +1,8 @@
 import { getLocales } from 'expo-localization';
-import Smile from 'lucide-react-native/icons/smile';
 import { useTranslation } from 'react-i18next';
 
 import { FormIntro } from '@/components/auth/FormIntro';
 import { ActionBar, Button, Screen } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useSignOut } from '@/services/auth';
 
 import { ProfileFields } from './ProfileFields';
@@ -12,9 +10,8 @@ import { useProfileForm } from './use-profile-form';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation('profile');
-  const isOnline = useIsOnline();
   const signOut = useSignOut();
-  const { form, submitProfile, isSaving } = useProfileForm({
+  const { form, submitProfile, canSubmit, isSaving } = useProfileForm({
     display_name: '',
     country: getLocales()[0].regionCode ?? '',
     phone: '',
@@ -28,13 +25,13 @@ export function ProfileSetupScreen() {
           <Button
             label={t('setup.submit')}
             loading={isSaving}
-            disabled={!isOnline}
+            disabled={!canSubmit}
             onPress={() => submitProfile()}
           />
         </ActionBar>
       }
     >
-      <FormIntro icon={Smile} title={t('setup.title')} message={t('setup.message')} />
+      <FormIntro title={t('setup.title')} message={t('setup.message')} />
       <ProfileFields form={form} onSubmit={() => submitProfile()} />
       <Button
         variant="ghost"

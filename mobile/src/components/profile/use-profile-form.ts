@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useUpdateProfile } from '@/services/account';
+import { useCountries, useUpdateProfile } from '@/services/account';
 import { showFormError } from '@/services/error-messages';
 
 export interface ProfileValues {
@@ -18,6 +18,9 @@ export type ProfileForm = UseFormReturn<ProfileValues>;
 export function useProfileForm(defaultValues: ProfileValues) {
   const { t } = useTranslation('profile');
   const isOnline = useIsOnline();
+  // The fields show only once the countries have loaded.
+  const { data: countries } = useCountries();
+  const canSubmit = isOnline && countries !== undefined;
   const updateProfile = useUpdateProfile();
   const form = useForm<ProfileValues>({
     resolver: zodResolver(
@@ -32,7 +35,7 @@ export function useProfileForm(defaultValues: ProfileValues) {
   });
 
   function submitProfile(onSaved?: () => void) {
-    if (!isOnline || updateProfile.isPending) return;
+    if (!canSubmit || updateProfile.isPending) return;
     void form.handleSubmit((values) =>
       updateProfile.mutate(values, {
         onSuccess: onSaved,
@@ -41,5 +44,5 @@ export function useProfileForm(defaultValues: ProfileValues) {
     )();
   }
 
-  return { form, submitProfile, isSaving: updateProfile.isPending };
+  return { form, submitProfile, canSubmit, isSaving: updateProfile.isPending };
 }
