@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   capture,
   expect,
@@ -55,6 +57,17 @@ async function createBusyRequest(build: ReturnType<typeof createBuilders>, area:
     await expectOk(host.api.POST('/responses/{id}/pass', { params: { path } }));
   }
   return { traveller, host, casa, rooms, request, responseId };
+}
+
+/** Approximates the 200% text setting, which the browser preview does not have. */
+async function doubleTextSize(page: Page) {
+  const rules = [12, 13, 15, 16, 17, 20].map(
+    (size) => `[style*="font-size: ${size}px"] {
+      font-size: ${size * 2}px !important;
+      line-height: 1.35 !important;
+    }`,
+  );
+  await page.addStyleTag({ content: rules.join('') });
 }
 
 test('Home without requests', async ({ build, openApp }) => {
@@ -240,4 +253,21 @@ test('a long name and a large amount', async ({ build, openApp }) => {
   await page.getByRole('button', { name: 'Book', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Confirm booking' })).toBeInViewport();
   await capture(page, 'long-book-confirm');
+});
+
+test('200% text', async ({ build, openApp, area }) => {
+  const { traveller } = await createBusyRequest(build, area);
+  const page = await openApp(traveller);
+  await expect(page.getByText('3 offers')).toBeVisible();
+  await doubleTextSize(page);
+  await capture(page, 'large-text-home');
+  await page.getByText('3 offers').click();
+  await expect(page.getByText('Casa das Janelas')).toBeVisible();
+  await capture(page, 'large-text-request', { height: 1400 });
+  await page.getByText('Casa das Janelas').click();
+  await expect(page.getByText('Hosted by Inês')).toBeVisible();
+  await capture(page, 'large-text-place', { height: 1400 });
+  await page.getByRole('button', { name: 'Book', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Confirm booking' })).toBeInViewport();
+  await capture(page, 'large-text-book-confirm');
 });

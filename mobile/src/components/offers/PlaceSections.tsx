@@ -52,7 +52,7 @@ export function PlaceSection({ title, children }: PropsWithChildren<{ title: str
 
 function CapacityTile({ icon, label }: { icon: IconComponent; label: string }) {
   return (
-    <View className="flex-1 items-center gap-1.5 rounded-input bg-card px-1 py-3">
+    <View className="min-w-[30%] grow items-center gap-1.5 rounded-input bg-card px-1 py-3">
       <Icon icon={icon} color="accent" />
       <Text variant="captionStrong" className="text-center">
         {label}
@@ -83,7 +83,7 @@ export function PlaceOverview({ response }: SectionProps) {
           <OfferBadge offer={response} request={response.request} />
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <CapacityTile icon={Users} label={t('common:guests', { count: place.max_guests })} />
         <CapacityTile icon={DoorOpen} label={t('place.bedrooms', { count: place.bedroom_count })} />
         <CapacityTile icon={BedDouble} label={t('place.beds', { count: place.bed_count })} />

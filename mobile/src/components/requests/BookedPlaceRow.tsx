@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { BookingBadge } from '@/components/bookings/BookingBadge';
 import { PlacePicture } from '@/components/illustrations';
-import { Badge, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import type { Schemas } from '@/services/types';
 
 import { formatRequestDates, type RequestProps } from './request-text';
-
-const BOOKING_TONES = { confirmed: 'success', completed: 'neutral', cancelled: 'danger' } as const;
 
 export interface BookedRequestProps extends RequestProps {
   booking: Schemas['RequestBooking'];
@@ -28,7 +27,7 @@ export function BookedPlaceRow({ request, booking }: BookedRequestProps) {
           {joinDetails(request.city_name, formatRequestDates(request))}
         </Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-0.5">
-          <Badge tone={BOOKING_TONES[booking.state]} label={t(`bookingStates.${booking.state}`)} />
+          <BookingBadge booking={booking} />
           <Text variant="label">
             {t('total', { amount: formatMoney(booking.total_minor, request) })}
           </Text>

@@ -41,12 +41,14 @@ export function RequestStatusCard({ request, onCancel }: RequestProps & { onCanc
   return (
     <>
       <Card onPress={() => setShowsTerms(true)} className="gap-2.5 py-3">
-        <View className="flex-row items-center gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
           <DeadlineBadge deadline={request.expires_at} />
-          <Text variant="captionStrong" color="accent" className="flex-1 text-right">
-            {t('summary.open')}
-          </Text>
-          <Icon icon={ChevronRight} size={16} color="accent" />
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="captionStrong" color="accent">
+              {t('summary.open')}
+            </Text>
+            <Icon icon={ChevronRight} size={16} color="accent" />
+          </View>
         </View>
         <AnswerProgress request={request} />
       </Card>

@@ -107,6 +107,7 @@ export function Calendar({
         <CalendarPicker
           ref={pickerRef}
           startFromMonday
+          weekdays={t('calendar.weekdaysFromMonday').split(' ')}
           width={width}
           height={width}
           scaleFactor={SCALE_FACTOR}

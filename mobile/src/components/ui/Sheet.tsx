@@ -45,7 +45,11 @@ function SheetContent({ title, onClose, footer, scroll = true, children }: Sheet
         <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" style={{ flexGrow: 0, flexShrink: 1 }}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={{ flexGrow: 0, flexShrink: 1 }}
+        >
           <View className={contentClassName}>{children}</View>
         </ScrollView>
       ) : (
