@@ -1,6 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SafetySheet } from '@/components/safety/SafetySheet';
 import { BackHeader, IconButton } from '@/components/ui';
@@ -14,6 +16,7 @@ import { TermsCard } from './TermsCard';
 export function ThreadHeader({ thread }: { thread: Thread }) {
   const { t } = useTranslation('chat');
   const [isSafetySheetOpen, setIsSafetySheetOpen] = useState(false);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { place, request, other_user: otherUser } = thread;
   const isHost = thread.role === 'host';
   const dates = formatDateRange(request.check_in, request.check_out);
@@ -31,7 +34,10 @@ export function ThreadHeader({ thread }: { thread: Thread }) {
           />
         }
       />
-      <TermsCard thread={thread} />
+      {/* A small phone has no room for the card, the keyboard and the messages at once. */}
+      <View className={isKeyboardVisible ? 'hidden' : 'flex'}>
+        <TermsCard thread={thread} />
+      </View>
       <SafetySheet
         visible={isSafetySheetOpen}
         onClose={() => setIsSafetySheetOpen(false)}
