@@ -1,6 +1,6 @@
 import { type Href, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PlacePicture } from '@/components/illustrations';
 import { Button, Card, Text, Touchable } from '@/components/ui';
@@ -9,6 +9,10 @@ import { joinDetails } from '@/lib/text';
 import type { Thread } from '@/services/threads';
 
 import { BookButton } from './BookButton';
+
+// Scaled with the text, so that large text moves the button to its own line and breaks no word.
+const MIN_TERMS_WIDTH = 144;
+const MAX_WIDTH_SCALE = 1.75;
 
 function getDetailPath({ booking, role, request, response }: Thread): Href {
   if (booking) return `/bookings/${booking.id}`;
@@ -41,6 +45,7 @@ function useTermsText({ booking, role, request, response }: Thread) {
 export function TermsCard({ thread }: { thread: Thread }) {
   const { t } = useTranslation('chat');
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
   const { title, caption } = useTermsText(thread);
   const { place, booking, response, role } = thread;
   const openDetail = () => router.navigate(getDetailPath(thread));
@@ -48,7 +53,8 @@ export function TermsCard({ thread }: { thread: Thread }) {
   return (
     <Card className="mx-5 mb-2 mt-1 flex-row flex-wrap items-center justify-end gap-2 p-2.5">
       <Touchable
-        className="min-w-36 flex-1 flex-row items-center gap-3"
+        className="flex-1 flex-row items-center gap-3"
+        style={{ minWidth: MIN_TERMS_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}
         accessibilityLabel={[place.name, title, caption].join(', ')}
         onPress={openDetail}
       >
