@@ -112,7 +112,7 @@ describe('Sheet', () => {
 
     act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
-    await waitFor(() => expect(screen.queryByText('First')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('First')).not.toBeOnTheScreen());
     expect(screen.getByText('Open: null')).toBeOnTheScreen();
   });
 
@@ -132,7 +132,7 @@ describe('Sheet', () => {
 
     await userEvent.press(closeButton);
 
-    await waitFor(() => expect(screen.queryByText('First')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('First')).not.toBeOnTheScreen());
     expect(screen.getByText('That failed.')).toBeOnTheScreen();
   });
 });
