@@ -48,6 +48,6 @@ export const test = baseTest.extend<Fixtures>({
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await page.context().close();
     }
-    expect(consoleErrors, 'console errors').toEqual([]);
+    expect(consoleErrors, 'console errors and warnings').toEqual([]);
   },
 });

@@ -10,8 +10,12 @@ import {
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
-// Chromium itself logs each failed request, including those that the app handles.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const IGNORED_LOG_PATTERNS = [
+  // Chromium itself logs each failed request, including those that the app handles.
+  /^(Failed to load resource|WebSocket connection to)/,
+  // The tests turn reduced motion on.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
+];
 
 export interface PhoneOptions {
   token?: string;
@@ -22,8 +26,9 @@ export interface PhoneOptions {
   onConsoleError: (text: string) => void;
 }
 
-function isAppError(message: ConsoleMessage): boolean {
-  return message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text());
+function isErrorOrWarning(message: ConsoleMessage): boolean {
+  const isIgnored = IGNORED_LOG_PATTERNS.some((pattern) => pattern.test(message.text()));
+  return ['error', 'warning'].includes(message.type()) && !isIgnored;
 }
 
 /** Returns a blank page in a new browser context that stands for one phone. */
@@ -53,7 +58,7 @@ export async function createPhone(browser: Browser, options: PhoneOptions): Prom
   const page = await context.newPage();
   page.on('pageerror', (error) => onConsoleError(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (isAppError(message)) onConsoleError(message.text());
+    if (isErrorOrWarning(message)) onConsoleError(message.text());
   });
 
   const devtools = await context.newCDPSession(page);
