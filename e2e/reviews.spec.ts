@@ -1,41 +1,38 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
+import type { createBuilders } from './support/builders';
 
 async function openReceivedReviews(profilePage: Page) {
   await profilePage.getByRole('button', { name: /^Reviews/ }).click();
   await expect(profilePage.getByRole('heading', { name: 'Your reviews' })).toBeVisible();
 }
 
-test('acceptance 9: a lone review is hidden before check-out + 14 days', async ({
-  build,
-  openApp,
-}) => {
+/** Returns a host whose guest gave two stars, and who wrote no review. */
+async function createReviewedHost(
+  build: ReturnType<typeof createBuilders>,
+  daysSinceCheckOut: number,
+) {
   const host = await build.createUser({ display_name: 'Inês' });
   const place = await build.createPlace(host);
   await build.createPastStay(await build.createUser(), place, {
-    daysSinceCheckOut: 13,
+    daysSinceCheckOut,
     travellerStars: 2,
   });
+  return host;
+}
 
-  const page = await openApp(host, '/profile', { role: 'host' });
+test('acceptance 9: a lone review is hidden on day 13', async ({ build, openApp }) => {
+  const page = await openApp(await createReviewedHost(build, 13), '/profile', { role: 'host' });
+
   await openReceivedReviews(page);
 
   await expect(page.getByRole('heading', { name: 'No reviews yet' })).toBeVisible();
 });
 
-test('acceptance 9: a lone review is published at check-out + 14 days', async ({
-  build,
-  openApp,
-}) => {
-  const host = await build.createUser({ display_name: 'Inês' });
-  const place = await build.createPlace(host);
-  await build.createPastStay(await build.createUser(), place, {
-    daysSinceCheckOut: 14,
-    travellerStars: 2,
-  });
+test('acceptance 9: a lone review is published on day 14', async ({ build, openApp }) => {
+  const page = await openApp(await createReviewedHost(build, 14), '/profile', { role: 'host' });
 
-  const page = await openApp(host, '/profile', { role: 'host' });
   await openReceivedReviews(page);
 
   await expect(page.getByRole('img', { name: 'Rated 2 out of 5' })).toBeVisible();

@@ -25,7 +25,7 @@ test('inbox without requests', async ({ build, openApp }) => {
   await expect(page.getByRole('progressbar')).toBeVisible();
   await capture(page, 'inbox-loading');
   releaseInbox();
-  await expect(page.getByText('Add a place to get requests')).toBeVisible();
+  await expect(page.getByText('No places yet')).toBeVisible();
   await capture(page, 'inbox-no-places');
 
   await build.createPlace(host);

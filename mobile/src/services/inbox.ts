@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
+import { hasErrorStatus } from './api-error';
 import { api, unwrap } from './client';
 import { cursorPaging, flattenPages } from './pagination';
 import { invalidateResources } from './query-client';
@@ -72,9 +73,14 @@ export async function fetchAllResponses(query: HostResponsesQuery): Promise<Host
   return flattenPages(result.data);
 }
 
-// Awaited by the mutations, so that an answered request is never shown as waiting.
-function refreshAfterAnswer() {
-  return invalidateResources('inbox', 'badges', 'threads');
+/**
+ * The mutations await this, so that an answered or closed request is never shown as waiting.
+ * Any other failure changed nothing, and its toast must not wait for a refetch that may fail too.
+ */
+async function refreshAfterAnswer(_data: unknown, error: Error | null) {
+  if (error === null || hasErrorStatus(error, 409)) {
+    await invalidateResources('inbox', 'badges', 'threads');
+  }
 }
 
 export function useAnswerResponses() {

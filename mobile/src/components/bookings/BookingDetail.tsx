@@ -168,7 +168,12 @@ export function BookingDetail({ booking, onRefresh }: BookingDetailProps) {
     <Screen
       bleedTop
       padded={false}
-      header={<BackHeader trailing={<SafetyButton booking={booking} />} />}
+      header={(isScrolled) => (
+        <BackHeader
+          title={isScrolled ? booking.place.name : undefined}
+          trailing={<SafetyButton booking={booking} />}
+        />
+      )}
       onRefresh={onRefresh}
       footer={renderFooter(booking)}
     >

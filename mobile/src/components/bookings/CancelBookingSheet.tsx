@@ -57,16 +57,6 @@ export function CancelBookingSheet({ booking, visible, onClose }: CancelBookingS
       offlineNote={t('cancel.offline')}
       destructive
     >
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t('cancel.reason')}
-        hint={t('cancel.reasonHint', { name })}
-        maxLength={MAX_REASON_LENGTH}
-        surface="inset"
-        multiline
-        showCounter
-      />
       {booking.role === 'host' && (
         <Controller
           control={form.control}
@@ -82,6 +72,16 @@ export function CancelBookingSheet({ booking, visible, onClose }: CancelBookingS
           )}
         />
       )}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('cancel.reason')}
+        hint={t('cancel.reasonHint', { name })}
+        maxLength={MAX_REASON_LENGTH}
+        surface="inset"
+        multiline
+        showCounter
+      />
     </ConfirmationSheet>
   );
 }

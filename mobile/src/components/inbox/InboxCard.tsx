@@ -9,7 +9,7 @@ import { PlacePicture } from '@/components/illustrations';
 import { Avatar, Badge, Card, Checkbox, Divider, IconText, Text, Touchable } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
 import { formatDateRange } from '@/lib/dates';
-import { formatDeadline, getHoursUntil } from '@/lib/instants';
+import { formatDeadline, isDeadlineUrgent } from '@/lib/instants';
 import { formatMoney } from '@/lib/money';
 import { formatPartyShort } from '@/lib/party';
 import { formatDistance, joinDetails } from '@/lib/text';
@@ -18,7 +18,6 @@ import type { InboxRequest, InboxStatus } from '@/services/inbox';
 import { OutcomeBadge } from './OutcomeBadge';
 
 const MAX_PICTURE_COUNT = 3;
-const URGENT_DEADLINE_HOURS = 24;
 
 interface EntryProps {
   entry: InboxRequest;
@@ -51,7 +50,7 @@ function PlacesRow({ entry, status }: EntryProps) {
   const { t } = useTranslation('inbox');
   const now = useNow();
   const deadline = entry.request.expires_at;
-  const isUrgent = getHoursUntil(deadline, now) < URGENT_DEADLINE_HOURS;
+  const isUrgent = isDeadlineUrgent(deadline, now);
   const { place_count: placeCount, pending_count: pendingCount, responses } = entry;
   const isPartlyAnswered = pendingCount > 0 && pendingCount < placeCount;
   const label =

@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { canAnswer } from '@/components/inbox/response-outcome';
 import {
@@ -31,6 +33,13 @@ import { OutcomeCard } from './OutcomeCard';
 import { PlaceAnswerCard } from './PlaceAnswerCard';
 import { RequestOverview } from './RequestOverview';
 import { SharedAnswerCard } from './SharedAnswerCard';
+
+// The answer bar, which sits on the keyboard, and the error or hint under a price field.
+const FOCUSED_PRICE_CLEARANCE = 170;
+
+function renderKeyboardAwareScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_PRICE_CLEARANCE} />;
+}
 
 function refreshInbox() {
   return invalidateResources('inbox');
@@ -77,6 +86,9 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
     );
   }
 
+  const closingResponse = responses.find(
+    ({ booking_id, close_reason }) => booking_id ?? close_reason,
+  );
   const subtitle = t('card.places', { count: entry.place_count });
   return (
     <Screen
@@ -95,8 +107,8 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
         header={
           <>
             {overview}
-            {request.state !== 'open' && firstResponse && (
-              <OutcomeCard entry={entry} response={firstResponse} />
+            {request.state !== 'open' && closingResponse && (
+              <OutcomeCard entry={entry} response={closingResponse} />
             )}
             {entry.pending_count > 1 && (
               <SharedAnswerCard form={form} entry={entry} responsesQuery={responsesQuery} />
@@ -104,6 +116,7 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
             <SectionHeader title={t('respond.yourPlaces')} />
           </>
         }
+        renderScrollComponent={renderKeyboardAwareScrollView}
         skeleton={null}
         empty={null}
       />

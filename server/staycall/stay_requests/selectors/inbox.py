@@ -102,12 +102,13 @@ def build_inbox_cards(
     rows = (
         _filter_host_responses(host, place_id)
         .filter(request__in=requests)
+        .alias(state_rank=_STATE_RANK)
         .values("request_id")
         .alias(
             ids=ArrayAgg(
                 "id",
                 filter=_STATUS_FILTERS[status],
-                order_by=("-has_thread", _STATE_RANK, "place_id"),
+                order_by=("-has_thread", "state_rank", "place_id"),
                 default=[],
             )
         )
