@@ -120,7 +120,8 @@ def test_sorts_budgets_in_other_currencies_after_the_hosts_own(list_budgets, cre
 
 @pytest.mark.parametrize("sort", ["newest", "budget", "check_in"])
 def test_paging_through_ties_returns_each_request_once(client, host, traveller, sort):
-    PlaceResponseFactory.create_batch(15, place=PlaceFactory(host=host), request__traveller=traveller
+    PlaceResponseFactory.create_batch(
+        15, place=PlaceFactory(host=host), request__traveller=traveller
     )
 
     first_page = client.get("/inbox", {"sort": sort}).json()
