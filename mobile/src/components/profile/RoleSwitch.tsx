@@ -1,11 +1,14 @@
 import House from 'lucide-react-native/icons/house';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, IconTile, RadioMark, Text, Touchable } from '@/components/ui';
 import { type Role, useRoleStore } from '@/stores/role';
 import { haptics } from '@/theme';
+
+// Above this text scale a title no longer fits half of a narrow screen.
+const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 const ROLE_OPTIONS = [
   { role: 'traveller', icon: Luggage },
@@ -15,6 +18,7 @@ const ROLE_OPTIONS = [
 export function RoleSwitch() {
   const { t } = useTranslation('profile');
   const { role: currentRole, setRole } = useRoleStore();
+  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
 
   function selectRole(role: Role) {
     haptics.select();
@@ -22,11 +26,20 @@ export function RoleSwitch() {
   }
 
   return (
-    <View role="radiogroup" accessibilityLabel={t('roles.label')} className="flex-row gap-3">
+    <View
+      role="radiogroup"
+      accessibilityLabel={t('roles.label')}
+      className={isSideBySide ? 'flex-row gap-3' : 'gap-3'}
+    >
       {ROLE_OPTIONS.map(({ role, icon }) => {
         const isSelected = role === currentRole;
         return (
-          <Card key={role} padded={false} selected={isSelected} className="flex-1">
+          <Card
+            key={role}
+            padded={false}
+            selected={isSelected}
+            className={isSideBySide ? 'flex-1' : undefined}
+          >
             <Touchable
               role="radio"
               aria-checked={isSelected}
