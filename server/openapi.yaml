@@ -599,6 +599,27 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /health/ready:
+    get:
+      operationId: get_readiness
+      description: Answer 200 while the database answers, and 503 otherwise.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Readiness'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /inbox:
     get:
       operationId: list_inbox
@@ -2391,10 +2412,12 @@ components:
           $ref: '#/components/schemas/PublicUser'
         check_in_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         check_out_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         note:
           type: string
         completes_at:
@@ -2827,6 +2850,11 @@ components:
       - name
       - url
       - usage
+    DevicePlatformEnum:
+      enum:
+      - ios
+      - android
+      type: string
     DeviceRequest:
       type: object
       properties:
@@ -2835,7 +2863,7 @@ components:
           minLength: 1
           maxLength: 255
         platform:
-          $ref: '#/components/schemas/PlatformEnum'
+          $ref: '#/components/schemas/DevicePlatformEnum'
       required:
       - platform
       - token
@@ -3081,26 +3109,6 @@ components:
           nullable: true
       required:
       - city
-    KindEnum:
-      enum:
-      - request_received
-      - request_booked_elsewhere
-      - request_cancelled
-      - request_expired
-      - offer_accepted
-      - offer_countered
-      - offer_declined
-      - offer_withdrawn
-      - place_unavailable
-      - booking_confirmed
-      - booking_cancelled
-      - calendar_conflict
-      - message_received
-      - review_requested
-      - review_received
-      - review_reminder
-      - review_published
-      type: string
     LastErrorEnum:
       enum:
       - unreachable
@@ -3240,7 +3248,7 @@ components:
           type: string
           format: uuid
         kind:
-          $ref: '#/components/schemas/KindEnum'
+          $ref: '#/components/schemas/NotificationKindEnum'
         role:
           allOf:
           - $ref: '#/components/schemas/RoleEnum'
@@ -3279,6 +3287,26 @@ components:
       - response_id
       - role
       - subject
+    NotificationKindEnum:
+      enum:
+      - request_received
+      - request_booked_elsewhere
+      - request_cancelled
+      - request_expired
+      - offer_accepted
+      - offer_countered
+      - offer_declined
+      - offer_withdrawn
+      - place_unavailable
+      - booking_confirmed
+      - booking_cancelled
+      - calendar_conflict
+      - message_received
+      - review_requested
+      - review_received
+      - review_reminder
+      - review_published
+      type: string
     NotificationPreferences:
       type: object
       properties:
@@ -3296,10 +3324,12 @@ components:
           type: boolean
         quiet_hours_start:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         quiet_hours_end:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         time_zone:
           type: string
           description: IANA name of the quiet hours' zone.
@@ -3490,10 +3520,12 @@ components:
             $ref: '#/components/schemas/AmenityEnum'
         check_in_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         check_out_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         photos:
           type: array
           items:
@@ -3908,10 +3940,12 @@ components:
           maxItems: 16
         check_in_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         check_out_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         active:
           type: boolean
     PatchedPreferenceChangesRequest:
@@ -3931,10 +3965,12 @@ components:
           type: boolean
         quiet_hours_start:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         quiet_hours_end:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         time_zone:
           type: string
           minLength: 1
@@ -4119,10 +4155,12 @@ components:
             $ref: '#/components/schemas/AmenityEnum'
         check_in_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         check_out_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         photos:
           type: array
           items:
@@ -4201,10 +4239,12 @@ components:
           maxItems: 16
         check_in_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         check_out_time:
           type: string
-          format: time
+          format: time-local
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         active:
           type: boolean
       required:
@@ -4285,11 +4325,6 @@ components:
       - shared_room
       - hotel_room
       - cabin
-      type: string
-    PlatformEnum:
-      enum:
-      - ios
-      - android
       type: string
     PriceGuide:
       type: object
@@ -4443,6 +4478,14 @@ components:
           minimum: 1
       required:
       - sequence
+    Readiness:
+      type: object
+      properties:
+        is_broker_reachable:
+          type: boolean
+          description: Without the broker the API works, and notifications wait.
+      required:
+      - is_broker_reachable
     Report:
       type: object
       properties:

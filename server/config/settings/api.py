@@ -16,6 +16,11 @@ REST_FRAMEWORK = {
     "URL_FORMAT_OVERRIDE": None,
 }
 
+DRF_STANDARDIZED_ERRORS = {
+    "EXCEPTION_FORMATTER_CLASS": "staycall.core.error_format.EncodableExceptionFormatter",
+    "EXCEPTION_HANDLER_CLASS": "staycall.core.outages.DatabaseOutageExceptionHandler",
+}
+
 SPECTACULAR_SETTINGS = {
     "TITLE": "Staycall API",
     "DESCRIPTION": "Travellers post a stay request, and nearby places answer it.",

@@ -7,4 +7,5 @@ from rest_framework.throttling import BaseThrottle
 
 def get_client_ip(request: HttpRequest | Request) -> str:
     """Return the caller's IP address, trusting X-Forwarded-For only as far as PROXY_COUNT."""
-    return BaseThrottle().get_ident(cast(Request, request))
+    # A WSGI server may omit REMOTE_ADDR.
+    return BaseThrottle().get_ident(cast(Request, request)) or ""

@@ -1,7 +1,8 @@
-"""OpenAPI description of the one error shape that every operation shares."""
+"""OpenAPI descriptions that every operation shares: the error shape and times of day."""
 
 from typing import Any
 
+from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework import serializers
 
@@ -26,4 +27,17 @@ class ErrorAwareSchema(AutoSchema):
                 "description": "The request was refused.",
                 "content": {"application/json": {"schema": error.ref}},
             },
+        }
+
+
+class LocalTimeFieldExtension(OpenApiSerializerFieldExtension):
+    """A TimeField has no UTC offset, which the default format `time` requires."""
+
+    target_class = serializers.TimeField
+
+    def map_serializer_field(self, auto_schema: AutoSchema, direction: Any) -> dict[str, Any]:
+        return {
+            "type": "string",
+            "format": "time-local",
+            "pattern": r"^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$",
         }

@@ -11,6 +11,8 @@ from staycall.core.errors import FieldError
 from staycall.core.money import MAX_NIGHTLY_MINOR, get_currency_exponent, list_currencies
 
 MAX_IDEMPOTENCY_KEY_LENGTH = 64
+# About 0.1 mm. PostgreSQL raises an underflow error in the trigonometry of far smaller angles.
+MIN_NONZERO_DEGREES = 1e-9
 
 IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
     "Idempotency-Key",
@@ -43,7 +45,7 @@ class _DegreesField(serializers.FloatField):
         # NaN passes the min_value and max_value comparisons.
         if math.isnan(degrees):
             self.fail("invalid")
-        return degrees
+        return 0.0 if abs(degrees) < MIN_NONZERO_DEGREES else degrees
 
 
 class LatitudeField(_DegreesField):
