@@ -40,3 +40,11 @@ def traveller(db):
 @pytest.fixture
 def host(db):
     return UserFactory(display_name="Inês")
+
+
+def pytest_addoption(parser):
+    parser.addoption(
+        "--fuzz-examples",
+        type=int,
+        help="Number of new Schemathesis examples per operation. By default a few seeded ones run.",
+    )
