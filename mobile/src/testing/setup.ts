@@ -8,6 +8,7 @@ import { configureSession, endSession } from '@/services/session';
 
 import { createTokenStorage } from './adapters';
 import { API_URL, apiServer } from './api-server';
+import { guardConsole } from './console-guard';
 import { installFakeWebSocket } from './socket';
 import { trackTimeouts } from './timeouts';
 
@@ -36,6 +37,8 @@ afterEach(async () => {
   onlineManager.setOnline(true);
   apiServer.resetHandlers();
 });
+
+afterEach(guardConsole());
 
 afterAll(() => apiServer.close());
 

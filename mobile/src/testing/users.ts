@@ -13,6 +13,7 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
     rating_avg: null,
     rating_count: 0,
     has_password: true,
+    is_current_password_required: true,
     is_country_locked: false,
     is_profile_complete: true,
     created_at: '2027-01-05T10:00:00Z',
