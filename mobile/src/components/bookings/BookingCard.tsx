@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,16 +16,14 @@ interface BookingCardProps {
   booking: BookingSummary;
 }
 
-function useOpenBooking({ id }: BookingSummary) {
-  const router = useRouter();
-  return () => router.push(`/bookings/${id}`);
+function openBooking({ id }: BookingSummary) {
+  router.push(`/bookings/${id}`);
 }
 
 /** A traveller's confirmed trip, picture first. */
 export function TripCard({ booking }: BookingCardProps) {
-  const openBooking = useOpenBooking(booking);
   return (
-    <Card padded={false} onPress={openBooking}>
+    <Card padded={false} onPress={() => openBooking(booking)}>
       <PlaceCover
         placeId={booking.place.id}
         placeType={booking.place.place_type}
@@ -57,11 +55,10 @@ export function TripCard({ booking }: BookingCardProps) {
 
 export function BookingCard({ booking }: BookingCardProps) {
   const { t } = useTranslation('bookings');
-  const openBooking = useOpenBooking(booking);
   const isHost = booking.role === 'host';
   const dates = formatDateRange(booking.check_in, booking.check_out);
   return (
-    <Card onPress={openBooking} className="flex-row items-center gap-3 p-3">
+    <Card onPress={() => openBooking(booking)} className="flex-row items-center gap-3 p-3">
       <PlacePicture place={booking.place} className="h-20 w-20 rounded-tile" />
       <View className="flex-1 gap-0.5 pr-1">
         <Text variant="label" numberOfLines={2}>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
@@ -70,7 +70,6 @@ function SafetyButton({ booking }: BookingProps) {
 
 function ContactSection({ booking }: BookingProps) {
   const { t } = useTranslation('bookings');
-  const router = useRouter();
   const now = useNow();
   const { contact } = booking;
 
@@ -125,7 +124,6 @@ function CancelSection({ booking }: BookingProps) {
 
 function ReviewBar({ booking }: BookingProps) {
   const { t } = useTranslation('bookings');
-  const router = useRouter();
   return (
     <ActionBar note={t('detail.reviewNote', { date: formatFullDate(booking.reviews_close_on) })}>
       <Button

@@ -1,5 +1,5 @@
 import * as Clipboard from 'expo-clipboard';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -37,7 +37,6 @@ function ContactAction({ icon, label, ...touchableProps }: ContactActionProps) {
 
 export function ContactCard({ booking, contact }: { booking: Booking; contact: BookingContact }) {
   const { t } = useTranslation('bookings');
-  const router = useRouter();
   const name = getOtherSide(booking).display_name;
 
   async function copyAddress() {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
@@ -19,7 +19,6 @@ import { ThreadRow } from './ThreadRow';
 
 export function MessagesScreen() {
   const { t } = useTranslation(['chat', 'common']);
-  const router = useRouter();
   const role = useRole();
   const startRequest = useStartRequest();
   const query = useThreads(role);

@@ -1,4 +1,4 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -44,7 +44,6 @@ function useTermsText({ booking, role, request, response }: Thread) {
 /** The offer or booking that the thread is about, with the user's next action on it. */
 export function TermsCard({ thread }: { thread: Thread }) {
   const { t } = useTranslation('chat');
-  const router = useRouter();
   const { fontScale } = useWindowDimensions();
   const { title, caption } = useTermsText(thread);
   const { place, booking, response, role } = thread;

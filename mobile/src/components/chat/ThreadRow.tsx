@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,6 @@ const PICTURE_SIZE = 56;
 
 export function ThreadRow({ thread, role }: { thread: ThreadSummary; role: Role }) {
   const { t } = useTranslation(['chat', 'common']);
-  const router = useRouter();
   const now = useNow();
   const draft = useMessageDraft(thread.response_id).trim();
   const { place, traveller, booking, last_message: message, unread_count: unreadCount } = thread;

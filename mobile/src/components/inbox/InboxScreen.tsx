@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,6 @@ const TABS = ['new', 'answered', 'bookings'] as const;
 
 export function InboxScreen() {
   const { t } = useTranslation('inbox');
-  const router = useRouter();
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = TABS.find((name) => name === params.tab) ?? 'new';
   const [filters, setFilters] = useState<InboxFilters>({ sort: 'newest', placeId: null });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,6 @@ interface RequestListProps {
 
 function EmptyInbox({ status, filters, onFiltersChange }: RequestListProps) {
   const { t } = useTranslation(['inbox', 'common']);
-  const router = useRouter();
   const placesQuery = useInboxPlaces();
 
   if (placesQuery.isLoading) return <InboxSkeleton />;
@@ -70,7 +69,6 @@ function EmptyInbox({ status, filters, onFiltersChange }: RequestListProps) {
 
 export function RequestList(props: RequestListProps) {
   const { status, filters, onFiltersChange } = props;
-  const router = useRouter();
   const query = useInbox(status, filters);
   const entries = flattenPages(query.data);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);

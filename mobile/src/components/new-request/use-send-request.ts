@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { usePushPermissionPrompt } from '@/components/notifications/use-push-permission-prompt';
@@ -18,7 +18,6 @@ const FIELD_NAMES = { check_in: 'dates', check_out: 'dates', budget_minor: 'budg
 
 export function useSendRequest(form: RequestForm, pin: Coordinate) {
   const { t } = useTranslation('requestForm');
-  const router = useRouter();
   const promptForPush = usePushPermissionPrompt();
   const { mutate, isPending, isSuccess } = useCreateRequest(({ reach_count: count }) => {
     haptics.success();

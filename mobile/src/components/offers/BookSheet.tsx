@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Notice, OfflineNote, Sheet } from '@/components/ui';
@@ -25,7 +25,6 @@ export function BookSheet({
   onClose,
 }: OfferSheetProps & { request: RequestSummary }) {
   const { t } = useTranslation('offers');
-  const router = useRouter();
   const isOnline = useIsOnline();
   const { mutate, isPending, error, variables: attemptedOfferId } = useBookOffer();
   // A 409 is final for that offer, so it replaces the confirm button. Other errors can be retried.

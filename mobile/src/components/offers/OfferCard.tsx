@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,6 @@ interface OfferCardProps extends OfferProps {
 
 export function OfferCard({ offer, request, onBook, onDecline }: OfferCardProps) {
   const { t } = useTranslation(['offers', 'common']);
-  const router = useRouter();
   const isOnline = useIsOnline();
   const { name } = offer.place;
   const chatLabel = t('chatWithPlace', { name });

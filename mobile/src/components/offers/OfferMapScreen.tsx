@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,7 +43,6 @@ function fitCamera(request: StayRequest, offers: Offer[]) {
 }
 
 function SelectedOfferCard({ offer, request }: OfferProps) {
-  const router = useRouter();
   return (
     <Card onPress={() => router.push(`/offers/${offer.id}`)} className="gap-3">
       <View className="flex-row items-center justify-between gap-3">

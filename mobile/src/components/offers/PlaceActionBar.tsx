@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,7 +15,6 @@ interface PlaceActionBarProps {
 /** The price and Book for an open offer. In any other state, the next step or the reason. */
 export function PlaceActionBar({ response, onBook }: PlaceActionBarProps) {
   const { t } = useTranslation(['offers', 'common']);
-  const router = useRouter();
   const isOnline = useIsOnline();
   const { request, booking_id: bookingId, close_reason: closeReason } = response;
 

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import BedDouble from 'lucide-react-native/icons/bed-double';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Info from 'lucide-react-native/icons/info';
@@ -94,7 +94,6 @@ export function PlaceOverview({ response }: SectionProps) {
 
 export function PlaceHost({ response }: SectionProps) {
   const { t } = useTranslation('offers');
-  const router = useRouter();
   const name = response.host.display_name;
   const isOpen = response.allowed_actions.length > 0;
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +33,6 @@ function PostAgainButton({ request }: RequestProps) {
 }
 
 export function BookedRequestCard({ request, booking }: BookedRequestProps) {
-  const router = useRouter();
   return (
     <Card className="gap-3 p-3 pr-4">
       <Touchable onPress={() => router.push(`/requests/${request.id}`)}>
@@ -47,7 +46,6 @@ export function BookedRequestCard({ request, booking }: BookedRequestProps) {
 /** An expired or cancelled request. */
 export function EndedRequestCard({ request }: RequestProps) {
   const { t } = useTranslation('requests');
-  const router = useRouter();
   return (
     <Card className="flex-row items-center gap-2">
       <Touchable

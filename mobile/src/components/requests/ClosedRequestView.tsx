@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,6 @@ import { ResponseFold } from './ResponseFold';
 
 function RequestOutcome({ request }: RequestProps) {
   const { t } = useTranslation('requests');
-  const router = useRouter();
   const { booking } = request;
 
   if (booking) {
@@ -61,7 +60,6 @@ export function ClosedRequestView({ request }: RequestProps) {
 
 export function ClosedRequestActionBar({ request }: RequestProps) {
   const { t } = useTranslation(['requests', 'common']);
-  const router = useRouter();
   const isOnline = useIsOnline();
   const repostRequest = useRepostRequest();
   const { booking } = request;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,7 +16,6 @@ import { formatRequestDates, getRequestTitle, type RequestProps } from './reques
 
 export function OpenRequestCard({ request }: RequestProps) {
   const { t } = useTranslation('requests');
-  const router = useRouter();
   const { counts } = request;
   usePrefetchOffers(request);
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { IconButton } from '@/components/ui';
@@ -8,7 +8,6 @@ const WRITABLE_STATES: HostResponse['state'][] = ['pending', 'accepted', 'counte
 
 /** Opens the response's thread. It is absent when there is nothing to read or write. */
 export function ChatButton({ response, label }: { response: HostResponse; label: string }) {
-  const router = useRouter();
   if (!response.has_thread && !WRITABLE_STATES.includes(response.state)) return null;
   return (
     <IconButton

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button } from '@/components/ui';
@@ -7,7 +7,6 @@ import type { HostResponse } from '@/services/inbox';
 /** The next step once no place can answer: the booking if there is one, else the Inbox. */
 export function LeaveBar({ responses }: { responses: HostResponse[] }) {
   const { t } = useTranslation('inbox');
-  const router = useRouter();
   const bookingId = responses.find((response) => response.booking_id)?.booking_id;
   return (
     <ActionBar>

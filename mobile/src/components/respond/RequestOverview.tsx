@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -74,7 +74,6 @@ function BudgetCard({ entry: { request, traveller }, responses }: RequestOvervie
 
 function TravellerCard({ entry: { request, traveller } }: { entry: InboxRequest }) {
   const { t } = useTranslation('inbox');
-  const router = useRouter();
   const [isSafetyOpen, setIsSafetyOpen] = useState(false);
   const name = traveller.display_name;
   const hasReviews = traveller.rating_count > 0;

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,6 @@ const DIRECTIONS: ReviewDirection[] = ['received', 'written'];
 
 export function OwnReviewsScreen() {
   const { t } = useTranslation('reviews');
-  const router = useRouter();
   const params = useLocalSearchParams<{ direction?: string }>();
   const direction = params.direction === 'written' ? 'written' : 'received';
   const query = useOwnReviews(direction);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,6 @@ export function getReviewedName({ role, place, traveller }: BookingSummary): str
 
 export function ReviewPrompts({ bookings }: { bookings: BookingSummary[] }) {
   const { t } = useTranslation('reviews');
-  const router = useRouter();
   return (
     <ListGroup>
       {bookings.slice(0, MAX_PROMPT_COUNT).map((booking) => (

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -16,7 +16,6 @@ import { ReviewForm } from './ReviewForm';
 
 function ReviewUnavailable({ booking }: { booking: Booking }) {
   const { t } = useTranslation('reviews');
-  const router = useRouter();
   const { data: user } = useCurrentUser();
   const hasReviewed = booking.reviews.some((review) => review.author_id === user?.id);
   const reason = hasReviewed ? 'written' : 'closed';
@@ -35,7 +34,6 @@ function ReviewUnavailable({ booking }: { booking: Booking }) {
 
 export function ReviewScreen() {
   const { t } = useTranslation('reviews');
-  const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useBooking(id);
 
