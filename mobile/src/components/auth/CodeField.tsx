@@ -6,6 +6,10 @@ import { mergeClassNames } from '@/lib/class-names';
 
 export const CODE_LENGTH = 6;
 
+// Android draws transparent text in the default colour, and iOS sends no touches to a view whose
+// opacity is 0.01 or less.
+const INVISIBLE_INPUT_STYLE = { color: 'transparent', opacity: 0.02 };
+
 interface CodeFieldProps {
   label: string;
   value: string;
@@ -51,8 +55,7 @@ export function CodeField({ label, value, onChangeText, hint, error }: CodeField
           keyboardAppearance={keyboardAppearance}
           selectionColor="transparent"
           className="absolute inset-0"
-          // iOS sends no touches to a view with zero opacity, so only the text is invisible.
-          style={[style, { color: 'transparent' }]}
+          style={{ ...style, ...INVISIBLE_INPUT_STYLE }}
         />
       </View>
     </Field>

@@ -84,7 +84,8 @@ export function RadiusSlider({ radiusKm, onChange }: RadiusSliderProps) {
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role="slider"
+          // `role="slider"` does not give iOS the trait that VoiceOver needs to change the value.
+          accessibilityRole="adjustable"
           aria-label={t('map.distance')}
           aria-valuemin={MIN_RADIUS_KM}
           aria-valuemax={MAX_RADIUS_KM}

@@ -51,7 +51,7 @@ function getButton(name: string) {
 
 /** Drags along a track on which `x - 14` is the position in percent. */
 async function dragSlider(...xValues: number[]) {
-  fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 128 } } });
+  fireEvent(screen.getByRole('adjustable'), 'layout', { nativeEvent: { layout: { width: 128 } } });
   const events = [
     { state: State.BEGAN, x: xValues[0] },
     ...xValues.map((x) => ({ state: State.ACTIVE, x })),
@@ -185,11 +185,11 @@ describe('the radius slider', () => {
   it('has screen reader actions', async () => {
     await renderCountedStep();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '6 km' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '6 km' });
   });
 
   it('does not re-render the screen around it', async () => {
