@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 import { t } from 'i18next';
 
+// Callers pass `now` from `useNow`: React Compiler would cache a time that is read in here.
+
 /** An ISO 8601 timestamp. These functions show it in the device's time zone. */
-export type Instant = string;
+type Instant = string;
 
 const DEADLINE_IN_HOURS_LIMIT = 48;
 const URGENT_DEADLINE_HOURS = 24;
@@ -18,7 +20,7 @@ export function formatMonthYear(instant: Instant): string {
 }
 
 /** Returns "Today", "Yesterday", "Fri 12 Mar", or "12 Mar 2026" in another year. */
-export function formatDayLabel(instant: Instant, now: Date | number = Date.now()): string {
+export function formatDayLabel(instant: Instant, now: Date): string {
   const day = dayjs(instant);
   if (day.isSame(now, 'day')) return t('common:time.today');
   if (day.add(1, 'day').isSame(now, 'day')) return t('common:time.yesterday');
@@ -26,7 +28,7 @@ export function formatDayLabel(instant: Instant, now: Date | number = Date.now()
 }
 
 /** Returns "Just now", "5 min ago" or "3 h ago" within 24 hours, and the day after that. */
-export function formatRelativeTime(instant: Instant, now: Date | number = Date.now()): string {
+export function formatRelativeTime(instant: Instant, now: Date): string {
   const minuteCount = dayjs(now).diff(instant, 'minute');
   const hourCount = dayjs(now).diff(instant, 'hour');
   if (minuteCount < 1) return t('common:time.justNow');
@@ -36,16 +38,16 @@ export function formatRelativeTime(instant: Instant, now: Date | number = Date.n
 }
 
 /** Returns the fractional hours from `now` to `instant`, negative once it has passed. */
-export function getHoursUntil(instant: Instant, now: Date | number = Date.now()): number {
+export function getHoursUntil(instant: Instant, now: Date): number {
   return dayjs(instant).diff(now, 'hour', true);
 }
 
-export function isDeadlineUrgent(deadline: Instant, now: Date | number): boolean {
+export function isDeadlineUrgent(deadline: Instant, now: Date): boolean {
   return getHoursUntil(deadline, now) < URGENT_DEADLINE_HOURS;
 }
 
 /** Returns "Closes in 9 h". It rounds down, so it never promises more time than is left. */
-export function formatDeadline(deadline: Instant, now: Date | number = Date.now()): string {
+export function formatDeadline(deadline: Instant, now: Date): string {
   const hoursLeft = getHoursUntil(deadline, now);
   if (hoursLeft <= 0) return t('common:time.closed');
   if (hoursLeft < 1) {

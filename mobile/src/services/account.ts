@@ -27,7 +27,11 @@ export function useAbout() {
 export function useUpdateProfile() {
   return useMutation({
     mutationFn: (body: Schemas['PatchedProfileRequest']) => unwrap(api.PATCH('/me', { body })),
-    onSuccess: (user) => setCurrentUser(user),
+    onSuccess: (user) => {
+      setCurrentUser(user);
+      // The minimum budget is in the country's currency, and reviews show the name.
+      void invalidateResources('notifications', 'reviews');
+    },
   });
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { IconText, Text } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
 import { formatDayLabel, formatTime } from '@/lib/instants';
 import { joinDetails } from '@/lib/text';
 import type { Message } from '@/services/messages';
@@ -17,6 +18,15 @@ interface MessageRowProps {
   onOpenActions: (message: Message) => void;
 }
 
+function DayHeading({ instant }: { instant: string }) {
+  const now = useNow();
+  return (
+    <Text role="heading" variant="caption" color="muted" className="py-2 text-center">
+      {formatDayLabel(instant, now)}
+    </Text>
+  );
+}
+
 export function MessageRow({ row, otherName, maskingNote, onOpenActions }: MessageRowProps) {
   const { t } = useTranslation('chat');
   const { message, isOwn, startsDay, endsGroup, receipt } = row;
@@ -25,11 +35,7 @@ export function MessageRow({ row, otherName, maskingNote, onOpenActions }: Messa
 
   return (
     <View className={endsGroup ? 'gap-1 pb-3' : 'gap-1 pb-1'}>
-      {startsDay && (
-        <Text role="heading" variant="caption" color="muted" className="py-2 text-center">
-          {formatDayLabel(message.created_at)}
-        </Text>
-      )}
+      {startsDay && <DayHeading instant={message.created_at} />}
       <Pressable
         role="button"
         accessibilityLabel={t('message.label', { name, time, body: message.body })}

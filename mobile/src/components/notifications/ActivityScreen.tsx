@@ -12,6 +12,7 @@ import {
   SectionHeader,
   SkeletonList,
 } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
 import { formatDayLabel } from '@/lib/instants';
 import { type Notification, useNotifications } from '@/services/notifications';
 import { flattenPages } from '@/services/pagination';
@@ -26,10 +27,10 @@ const ROW_GAP = 8;
 /** A string is the heading of a day. */
 type ActivityItem = Notification | string;
 
-function insertDayHeadings(notifications: Notification[]): ActivityItem[] {
+function insertDayHeadings(notifications: Notification[], now: Date): ActivityItem[] {
   const seenDays = new Set<string>();
   return notifications.flatMap((notification) => {
-    const day = formatDayLabel(notification.created_at);
+    const day = formatDayLabel(notification.created_at, now);
     if (seenDays.has(day)) return [notification];
     seenDays.add(day);
     return [day, notification];
@@ -39,6 +40,7 @@ function insertDayHeadings(notifications: Notification[]): ActivityItem[] {
 export function ActivityScreen() {
   const { t } = useTranslation('notifications');
   const role = useRole();
+  const now = useNow();
   const query = useNotifications();
   const notifications = flattenPages(query.data);
   const unseenIds = useUnseenIds(query.isFetchedAfterMount ? notifications : []);
@@ -65,7 +67,10 @@ export function ActivityScreen() {
     >
       <PagedList
         query={query}
-        items={insertDayHeadings(notifications.filter(({ kind }) => isKnownKind(kind)))}
+        items={insertDayHeadings(
+          notifications.filter(({ kind }) => isKnownKind(kind)),
+          now,
+        )}
         gap={ROW_GAP}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         getItemType={(item) => typeof item}
