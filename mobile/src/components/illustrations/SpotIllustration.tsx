@@ -13,12 +13,21 @@ const SPOT_WIDTH = 200;
 const SPOT_HEIGHT = 160;
 const SPARKLES = drawCircle(28, 44, 3.5) + drawCircle(176, 104, 3) + drawCircle(164, 24, 4.5);
 
+interface SpotIllustrationProps {
+  name: SpotIllustrationName;
+  scale?: number;
+}
+
 /** The picture of an empty state. */
-export function SpotIllustration({ name }: { name: SpotIllustrationName }) {
+export function SpotIllustration({ name, scale = 1 }: SpotIllustrationProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
-      <Svg width={SPOT_WIDTH} height={SPOT_HEIGHT} viewBox={`0 0 ${SPOT_WIDTH} ${SPOT_HEIGHT}`}>
+      <Svg
+        width={SPOT_WIDTH * scale}
+        height={SPOT_HEIGHT * scale}
+        viewBox={`0 0 ${SPOT_WIDTH} ${SPOT_HEIGHT}`}
+      >
         <Path d={drawCircle(100, 78, 72)} fill={colors.highlight} opacity={0.16} />
         <Path d={SPARKLES} fill={sunsetPalette.walls[1]} />
         <Ellipse cx={100} cy={138} rx={78} ry={7} fill={colors.border} />

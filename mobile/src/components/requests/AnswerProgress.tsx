@@ -1,15 +1,12 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { formatCount, getCountOptions } from '@/lib/text';
 
-import type { RequestProps } from './request-text';
+import { formatAnswerCount, type RequestProps } from './request-text';
 
 /** How many of the places reached have answered. `children` sit opposite that count. */
 export function AnswerProgress({ request, children }: PropsWithChildren<RequestProps>) {
-  const { t } = useTranslation('requests');
   const { counts, reach_count: reachCount } = request;
   const segments = [
     { className: 'bg-chart-accepted', count: counts.accepted_count },
@@ -28,10 +25,7 @@ export function AnswerProgress({ request, children }: PropsWithChildren<RequestP
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="caption" color="muted">
-          {t('answered', {
-            ...getCountOptions(reachCount),
-            answeredCount: formatCount(counts.answered_count),
-          })}
+          {formatAnswerCount(request)}
         </Text>
         {children}
       </View>

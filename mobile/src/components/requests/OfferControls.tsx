@@ -5,13 +5,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, OptionSheet, Text } from '@/components/ui';
+import { Chip, ChipRow, IconButton, OptionSheet, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { PLACE_TYPE_ICONS, PLACE_TYPES, type PlaceType } from '@/lib/place-attributes';
 import { getCountOptions } from '@/lib/text';
 import type { OfferSort } from '@/services/responses';
 
-import type { RequestProps } from './request-text';
+import { DeadlineBadge } from './DeadlineBadge';
+import { QuestionsButton } from './QuestionsButton';
+import { formatAnswerCount, type RequestProps } from './request-text';
 
 const SORTS: OfferSort[] = ['price', 'distance', 'rating'];
 
@@ -25,7 +27,7 @@ interface OfferControlsProps extends RequestProps {
   onChange: (filters: OfferFilters) => void;
 }
 
-/** The offer count, the link to the map, and the sort and type chips. */
+/** The offer and answer counts, the questions, the link to the map, and the sort and type chips. */
 export function OfferControls({ request, filters, onChange }: OfferControlsProps) {
   const { t } = useTranslation(['requests', 'common']);
   const router = useRouter();
@@ -51,12 +53,21 @@ export function OfferControls({ request, filters, onChange }: OfferControlsProps
   }
 
   return (
-    <View className="-my-1">
-      <View className="flex-row items-center gap-3">
-        <Text role="heading" variant="heading" className="flex-1">
-          {t('offers', getCountOptions(offerCount))}
-        </Text>
-        <Chip icon={MapIcon} label={t('list.map')} onPress={openMap} />
+    <View className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text role="heading" variant="heading">
+              {t('offers', getCountOptions(offerCount))}
+            </Text>
+            <DeadlineBadge deadline={request.expires_at} onlyWhenUrgent />
+          </View>
+          <Text variant="caption" color="muted">
+            {formatAnswerCount(request)}
+          </Text>
+        </View>
+        <QuestionsButton request={request} />
+        <IconButton icon={MapIcon} label={t('list.map')} onPress={openMap} />
       </View>
       {(offerCount > 1 || placeType) && (
         <ChipRow>

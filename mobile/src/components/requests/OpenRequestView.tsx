@@ -5,15 +5,17 @@ import { View } from 'react-native';
 
 import { OfferCard } from '@/components/offers/OfferCard';
 import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
-import { EmptyState, IconText, OfflineNote, PagedList, SkeletonList } from '@/components/ui';
+import { Card, EmptyState, IconText, OfflineNote, PagedList, SkeletonList } from '@/components/ui';
 import { useRepostRequest } from '@/hooks/use-repost-request';
 import { getCountOptions } from '@/lib/text';
 import { flattenPages } from '@/services/pagination';
 import { DEFAULT_OFFER_SORT, useRequestResponses, type Offer } from '@/services/responses';
 
+import { AnswerProgress } from './AnswerProgress';
+import { CancelRequestButton } from './CancelRequestButton';
+import { DeadlineBadge } from './DeadlineBadge';
 import { OfferControls, type OfferFilters } from './OfferControls';
 import type { RequestProps } from './request-text';
-import { CancelRequestButton, RequestStatusCard } from './RequestStatusCard';
 import { ResponseFold } from './ResponseFold';
 
 function WaitingState({ request }: RequestProps) {
@@ -62,6 +64,13 @@ export function OpenRequestView({
   const query = useRequestResponses(request.id, { group: 'offers', ...filters });
   const hasOffers = request.counts.offer_count > 0;
 
+  const progressCard = (
+    <Card className="pb-3">
+      <AnswerProgress request={request}>
+        <DeadlineBadge deadline={request.expires_at} />
+      </AnswerProgress>
+    </Card>
+  );
   const noMatchState = (
     <EmptyState
       illustration="search"
@@ -88,9 +97,14 @@ export function OpenRequestView({
       )}
       header={
         <>
-          <RequestStatusCard request={request} onCancel={onCancel} />
-          <ResponseFold request={request} group="questions" isOpenByDefault={!hasOffers} />
-          {hasOffers && <OfferControls request={request} filters={filters} onChange={setFilters} />}
+          {hasOffers ? (
+            <OfferControls request={request} filters={filters} onChange={setFilters} />
+          ) : (
+            <>
+              {progressCard}
+              <ResponseFold request={request} group="questions" isOpenByDefault />
+            </>
+          )}
           <OfflineNote message={t('list.offlineNote')} />
         </>
       }
@@ -103,6 +117,7 @@ export function OpenRequestView({
       footer={
         <View className="gap-3">
           {hasOffers && <IconText icon={Info} text={t('list.datesNotHeld')} />}
+          {hasOffers && progressCard}
           <ResponseFold request={request} group="closed" isOpenByDefault={!hasOffers} />
           <ResponseFold request={request} group="passed" />
           <CancelRequestButton onPress={onCancel} />

@@ -88,6 +88,28 @@ describe('an open request', () => {
     expect(getPathname()).toBe('/threads/response-1');
   });
 
+  it('opens the thread of a question from the button above the offers', async () => {
+    const question = buildOffer({ state: 'pending', allowed_actions: [] });
+    const request = buildStayRequest({ counts: { offer_count: 1, question_count: 1 } });
+    const { getPathname } = renderRequest(request, {
+      offers: [ACCEPTED_OFFER],
+      questions: [question],
+    });
+    await pressButton('1 place is chatting with you');
+
+    await pressButton(/Casa das Janelas/);
+
+    expect(getPathname()).toBe('/threads/response-1');
+  });
+
+  it('shows the full terms from the header', async () => {
+    renderRequest(buildStayRequest({ note: 'We arrive late.' }));
+
+    await pressButton('Request details');
+
+    expect(await screen.findByText('We arrive late.')).toBeOnTheScreen();
+  });
+
   it('disables Book offline and says why', async () => {
     renderTwoOffers();
     const bookButton = await screen.findByRole('button', { name: 'Book Casa das Janelas' });

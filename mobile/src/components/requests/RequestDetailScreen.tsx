@@ -4,14 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BookSheet } from '@/components/offers/BookSheet';
 import { DeclineSheet } from '@/components/offers/DeclineSheet';
 import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
-import {
-  BackHeader,
-  Badge,
-  QueryFallback,
-  RowSkeleton,
-  Screen,
-  SkeletonList,
-} from '@/components/ui';
+import { BackHeader, Badge, QueryFallback, Screen, SkeletonList } from '@/components/ui';
 import { formatMoney } from '@/lib/money';
 import { formatPartyShort } from '@/lib/party';
 import { joinDetails } from '@/lib/text';
@@ -23,6 +16,7 @@ import { CancelRequestSheet } from './CancelRequestSheet';
 import { ClosedRequestActionBar, ClosedRequestView } from './ClosedRequestView';
 import { OpenRequestView } from './OpenRequestView';
 import { formatRequestDates, getRequestTitle, type RequestProps } from './request-text';
+import { RequestTermsButton } from './RequestTermsButton';
 
 const STATE_TONES = {
   open: 'accent',
@@ -35,7 +29,7 @@ function refreshRequest() {
   return invalidateResources('requests', 'responses');
 }
 
-function RequestHeader({ request }: RequestProps) {
+function RequestHeader({ request, onCancel }: RequestProps & { onCancel: () => void }) {
   const { t } = useTranslation('common');
   return (
     <BackHeader
@@ -46,6 +40,9 @@ function RequestHeader({ request }: RequestProps) {
         t('perNight', { amount: formatMoney(request.budget_minor, request) }),
       )}
       trailing={
+        request.state === 'open' && <RequestTermsButton request={request} onCancel={onCancel} />
+      }
+      badge={
         <Badge tone={STATE_TONES[request.state]} label={t(`requestStates.${request.state}`)} />
       }
     />
@@ -63,7 +60,7 @@ function RequestDetail({ request }: RequestProps) {
       <Screen
         scroll={!isOpen}
         onRefresh={refreshRequest}
-        header={<RequestHeader request={request} />}
+        header={<RequestHeader request={request} onCancel={() => setIsCancelling(true)} />}
         footer={!isOpen && <ClosedRequestActionBar request={request} />}
       >
         {isOpen ? (
@@ -99,7 +96,6 @@ export function RequestDetailScreen({ requestId }: { requestId: string }) {
         query={query}
         skeleton={
           <SkeletonList>
-            <RowSkeleton />
             <PictureCardSkeleton />
             <PictureCardSkeleton />
           </SkeletonList>

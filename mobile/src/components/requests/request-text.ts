@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { formatDateRange } from '@/lib/dates';
+import { formatCount, getCountOptions } from '@/lib/text';
 import type { StayRequest } from '@/services/requests';
 
 export interface RequestProps {
@@ -13,4 +14,11 @@ export function getRequestTitle(request: StayRequest): string {
 
 export function formatRequestDates(request: StayRequest): string {
   return formatDateRange(request.check_in, request.check_out);
+}
+
+export function formatAnswerCount(request: StayRequest): string {
+  return t('requests:answered', {
+    ...getCountOptions(request.reach_count),
+    answeredCount: formatCount(request.counts.answered_count),
+  });
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   SpotIllustration,
@@ -9,6 +9,13 @@ import { mergeClassNames } from '@/lib/class-names';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
+// In a shorter window the regular layout would push the action under the tab bar.
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const LAYOUTS = {
+  regular: { illustrationScale: 1, padding: 'px-3 py-8', titleGap: 'mt-5', actionGap: 'mt-6' },
+  compact: { illustrationScale: 0.65, padding: 'py-2', titleGap: 'mt-3', actionGap: 'mt-4' },
+};
+
 interface EmptyStateProps {
   illustration: SpotIllustrationName;
   title: string;
@@ -18,10 +25,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action, className }: EmptyStateProps) {
+  const { height } = useWindowDimensions();
+  const layout = height < MIN_REGULAR_WINDOW_HEIGHT ? LAYOUTS.compact : LAYOUTS.regular;
   return (
-    <View className={mergeClassNames('grow items-center justify-center px-3 py-8', className)}>
-      <SpotIllustration name={illustration} />
-      <Text role="heading" variant="heading" className="mt-5 text-center">
+    <View
+      className={mergeClassNames('grow items-center justify-center', layout.padding, className)}
+    >
+      <SpotIllustration name={illustration} scale={layout.illustrationScale} />
+      <Text role="heading" variant="heading" className={`text-center ${layout.titleGap}`}>
         {title}
       </Text>
       {message && (
@@ -29,7 +40,7 @@ export function EmptyState({ illustration, title, message, action, className }: 
           {message}
         </Text>
       )}
-      {action && <Button className="mt-6 min-w-48" {...action} />}
+      {action && <Button className={`min-w-48 ${layout.actionGap}`} {...action} />}
     </View>
   );
 }

@@ -54,19 +54,24 @@ export function BackButton({ onBack, icon = ChevronLeft, label }: BackButtonProp
 
 interface BackHeaderProps extends Omit<BackButtonProps, 'label'> {
   title?: string;
+  /** Sits beside the title. */
+  badge?: ReactNode;
   subtitle?: string;
   trailing?: ReactNode;
 }
 
-export function BackHeader({ title, subtitle, trailing, ...buttonProps }: BackHeaderProps) {
+export function BackHeader({ title, badge, subtitle, trailing, ...buttonProps }: BackHeaderProps) {
   return (
     <View className="flex-row items-center gap-3 px-5 pb-2 pt-3">
       <BackButton {...buttonProps} />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="subheading" numberOfLines={1}>
-            {title}
-          </Text>
+          <View className="flex-row items-center gap-2">
+            <Text role="heading" variant="subheading" numberOfLines={1} className="shrink">
+              {title}
+            </Text>
+            {badge}
+          </View>
         ) : null}
         {subtitle ? (
           <Text variant="caption" color="muted" numberOfLines={2}>

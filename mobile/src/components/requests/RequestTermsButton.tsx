@@ -1,0 +1,44 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MapThumbnail } from '@/components/map';
+import { IconButton, Notice, Sheet } from '@/components/ui';
+
+import { CancelRequestButton } from './CancelRequestButton';
+import type { RequestProps } from './request-text';
+import { RequestTerms } from './RequestTerms';
+
+/**
+ * Opens an open request's full terms. They repeat Cancel, because the button under a long list of
+ * offers is out of reach.
+ */
+export function RequestTermsButton({ request, onCancel }: RequestProps & { onCancel: () => void }) {
+  const { t } = useTranslation('requests');
+  const [showsTerms, setShowsTerms] = useState(false);
+
+  function startCancellation() {
+    setShowsTerms(false);
+    onCancel();
+  }
+
+  return (
+    <>
+      <IconButton icon={Ellipsis} label={t('summary.open')} onPress={() => setShowsTerms(true)} />
+      <Sheet
+        visible={showsTerms}
+        onClose={() => setShowsTerms(false)}
+        title={t('summary.title')}
+        footer={<CancelRequestButton onPress={startCancellation} />}
+      >
+        <MapThumbnail
+          center={request}
+          radiusKm={request.radius_km}
+          className="mb-1 h-32 rounded-input"
+        />
+        <RequestTerms request={request} />
+        <Notice message={t('summary.deadline')} className="mt-1" />
+      </Sheet>
+    </>
+  );
+}
