@@ -21,8 +21,7 @@ const REQUEST = {
 };
 
 function RepostButton() {
-  const repostRequest = useRepostRequest();
-  return <Button label="Post again" onPress={() => repostRequest('request-1')} />;
+  return <Button {...useRepostRequest('request-1')} />;
 }
 
 async function pressRepost() {
@@ -67,4 +66,10 @@ describe('useRepostRequest', () => {
 
     expect(await screen.findByText('Not found.')).toBeOnTheScreen();
   });
+});
+
+it('is disabled offline', () => {
+  renderScreen(<RepostButton />, { isOnline: false });
+
+  expect(screen.getByRole('button', { name: 'Post again' })).toBeDisabled();
 });

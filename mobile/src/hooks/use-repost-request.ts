@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
 import { getToday } from '@/lib/dates';
 import { formatMoneyInput } from '@/lib/money';
@@ -7,6 +8,8 @@ import { api, unwrap } from '@/services/client';
 import { toastError } from '@/services/error-messages';
 import type { Schemas } from '@/services/types';
 import { resetRequestDraft } from '@/stores/request-draft';
+
+import { useIsOnline } from './use-is-online';
 
 function prefillDraft(request: Schemas['StayRequest']) {
   const currency = { currency: request.currency, currency_exponent: request.currency_exponent };
@@ -23,18 +26,28 @@ function prefillDraft(request: Schemas['StayRequest']) {
   });
 }
 
-/** Returns "Post again": it opens the form with a request's values, at its original budget. */
-export function useRepostRequest() {
-  const { mutate } = useMutation({
-    mutationFn: (id: string) => unwrap(api.GET('/requests/{id}', { params: { path: { id } } })),
+/** Returns the props of "Post again", which opens the form at the request's original budget. */
+export function useRepostRequest(id: string) {
+  const { t } = useTranslation('common');
+  const isOnline = useIsOnline();
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => unwrap(api.GET('/requests/{id}', { params: { path: { id } } })),
   });
 
-  return (requestId: string) =>
-    mutate(requestId, {
+  function repostRequest() {
+    mutate(undefined, {
       onSuccess: (request) => {
         prefillDraft(request);
         router.push('/requests/new/details');
       },
       onError: toastError,
     });
+  }
+
+  return {
+    label: t('actions.postAgain'),
+    loading: isPending,
+    disabled: !isOnline,
+    onPress: repostRequest,
+  };
 }

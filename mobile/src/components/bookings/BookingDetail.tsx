@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PlaceCover } from '@/components/illustrations';
+import { RepostBar } from '@/components/requests/RepostBar';
 import { OwnReviewCard } from '@/components/reviews/OwnReviewCard';
 import { SafetySheet } from '@/components/safety/SafetySheet';
 import {
@@ -20,9 +21,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
-import { useRepostRequest } from '@/hooks/use-repost-request';
 import { addDays, formatFullDate, formatWeekdayDate } from '@/lib/dates';
 import { getHoursUntil } from '@/lib/instants';
 import type { Booking } from '@/services/bookings';
@@ -135,24 +134,11 @@ function ReviewBar({ booking }: BookingProps) {
   );
 }
 
-function RepostBar({ booking }: BookingProps) {
-  const { t } = useTranslation(['bookings', 'common']);
-  const isOnline = useIsOnline();
-  const repostRequest = useRepostRequest();
-  return (
-    <ActionBar offlineNote={t('detail.offlineRepost')}>
-      <Button
-        label={t('common:actions.postAgain')}
-        disabled={!isOnline}
-        onPress={() => repostRequest(booking.request_id)}
-      />
-    </ActionBar>
-  );
-}
-
 function renderFooter(booking: Booking) {
   if (booking.allowed_actions.includes('review')) return <ReviewBar booking={booking} />;
-  if (booking.allowed_actions.includes('repost')) return <RepostBar booking={booking} />;
+  if (booking.allowed_actions.includes('repost')) {
+    return <RepostBar requestId={booking.request_id} />;
+  }
   return null;
 }
 

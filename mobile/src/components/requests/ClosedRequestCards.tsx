@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Card, IconTile, Text, Touchable } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useRepostRequest } from '@/hooks/use-repost-request';
 import { getCountOptions, joinDetails } from '@/lib/text';
 
@@ -12,21 +11,18 @@ import { BookedPlaceRow, type BookedRequestProps } from './BookedPlaceRow';
 import { formatRequestDates, getRequestTitle, type RequestProps } from './request-text';
 
 function PostAgainButton({ request }: RequestProps) {
-  const { t } = useTranslation(['requests', 'common']);
-  const isOnline = useIsOnline();
-  const repostRequest = useRepostRequest();
+  const { t } = useTranslation('requests');
+  const repostProps = useRepostRequest(request.id);
   if (!request.allowed_actions.includes('repost')) return null;
   return (
     <Button
       variant="secondary"
       size="medium"
-      label={t('common:actions.postAgain')}
+      {...repostProps}
       accessibilityLabel={t('postAgainFor', {
         title: getRequestTitle(request),
         dates: formatRequestDates(request),
       })}
-      disabled={!isOnline}
-      onPress={() => repostRequest(request.id)}
       className="px-4"
     />
   );

@@ -4,10 +4,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button, Card, ListRow, SectionHeader } from '@/components/ui';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { useRepostRequest } from '@/hooks/use-repost-request';
 
 import { BookedPlaceRow } from './BookedPlaceRow';
+import { RepostBar } from './RepostBar';
 import type { RequestProps } from './request-text';
 import { RequestTerms } from './RequestTerms';
 import { ResponseFold } from './ResponseFold';
@@ -59,9 +58,7 @@ export function ClosedRequestView({ request }: RequestProps) {
 }
 
 export function ClosedRequestActionBar({ request }: RequestProps) {
-  const { t } = useTranslation(['requests', 'common']);
-  const isOnline = useIsOnline();
-  const repostRequest = useRepostRequest();
+  const { t } = useTranslation('requests');
   const { booking } = request;
 
   if (booking && !request.allowed_actions.includes('repost')) {
@@ -74,13 +71,5 @@ export function ClosedRequestActionBar({ request }: RequestProps) {
       </ActionBar>
     );
   }
-  return (
-    <ActionBar offlineNote={t('outcome.offlineNote')}>
-      <Button
-        label={t('common:actions.postAgain')}
-        disabled={!isOnline}
-        onPress={() => repostRequest(request.id)}
-      />
-    </ActionBar>
-  );
+  return <RepostBar requestId={request.id} />;
 }

@@ -19,8 +19,8 @@ import type { RequestProps } from './request-text';
 import { ResponseFold } from './ResponseFold';
 
 function WaitingState({ request }: RequestProps) {
-  const { t } = useTranslation(['requests', 'common']);
-  const repostRequest = useRepostRequest();
+  const { t } = useTranslation('requests');
+  const repostProps = useRepostRequest(request.id);
   const { counts, reach_count: reachCount } = request;
 
   if (counts.passed_count + counts.closed_count >= reachCount) {
@@ -29,7 +29,7 @@ function WaitingState({ request }: RequestProps) {
         illustration="search"
         title={t('waiting.noOffersTitle')}
         message={t('waiting.allAnsweredMessage')}
-        action={{ label: t('common:actions.postAgain'), onPress: () => repostRequest(request.id) }}
+        action={repostProps}
       />
     );
   }
