@@ -24,13 +24,14 @@ class DatabaseFaults:
             holder.execute(sql.SQL("LOCK TABLE {} IN {} MODE").format(table, sql.SQL(mode)))
             yield
 
-    def wait_until_blocked(self, statement_prefix):
+    def wait_until_blocked(self, statement_prefix, session_count=1):
         query = """
             SELECT 1 FROM pg_stat_activity
             WHERE datname = %s AND wait_event = 'relation' AND starts_with(query, %s)
         """
+        parameters = [self.name, statement_prefix]
         wait_until(
-            lambda: self.server.execute(query, [self.name, statement_prefix]).fetchone(),
+            lambda: self.server.execute(query, parameters).rowcount >= session_count,
             f"{statement_prefix} waits for the lock",
         )
 

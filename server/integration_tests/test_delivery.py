@@ -4,8 +4,11 @@ from websockets.exceptions import ConnectionClosed
 from dev.server.production_stack.processes import wait_until
 from integration_tests.clients import receive_event
 from integration_tests.stays import wait_until_delivered
+from staycall.notification_delivery.notices import Notice
 from staycall.notifications.models import DeviceToken, Notification
+from staycall.outbox.models import OutboxEvent
 from staycall.places.tests.factories import PlaceFactory
+from staycall.stay_requests.models import PlaceResponse
 
 
 def test_message_crosses_from_gunicorn_through_a_worker_to_a_socket_idle_for_15_seconds(stay):
@@ -53,6 +56,28 @@ def test_message_and_sign_in_mail_do_not_wait_for_bulk_work(stack, stay):
         subjects = wait_until(stay.host.list_mail_subjects, "the mail arrives")
 
     assert subjects == ["Your Staycall sign-in link"]
+
+
+def test_new_request_goes_ahead_of_queued_bulk_pushes(stack, stay):
+    response_id = stay.send_request()
+    request_id = PlaceResponse.objects.get(id=response_id).request_id
+    notice = Notice(kind="request_received", role="host", request_id=request_id)
+
+    with stack.workers["bulk"].suspend():
+        # Stored without a task, so the outbox's retry is what enqueues them.
+        OutboxEvent.objects.bulk_create(
+            OutboxEvent(
+                kind="bulk_push_requested",
+                payload={"notice": notice.to_json(), "recipient_ids": []},
+                retry_count=10,
+            )
+            for _ in range(30)
+        )
+        wait_until(OutboxEvent.objects.filter(retry_count=11).exists, "the pushes are enqueued")
+        stay.traveller.post("/requests", stay.request_body)
+    wait_until_delivered()
+
+    assert OutboxEvent.objects.latest("delivered_at").kind == "bulk_push_requested"
 
 
 def test_worker_killed_during_a_fan_out_notifies_each_host_once(

@@ -10,9 +10,10 @@ from integration_tests.stays import wait_until_delivered
 from staycall.bookings.models import Booking
 from staycall.core.tests.api import get_error
 from staycall.outbox.models import OutboxEvent
+from staycall.places.models import Place
 from staycall.stay_requests.models import PlaceResponse, StayRequest
 
-# Below the broker's 5 s socket timeout, with room for a busy machine.
+# Below the 5 s timeouts of the broker and the database pool, with room for a busy machine.
 PROMPT_REPLY_SECONDS = 4
 
 
@@ -83,6 +84,15 @@ def test_booking_succeeds_without_redis_and_is_announced_once_redis_is_back(stac
     assert len(stay.host.list_mail_subjects()) == 1
 
 
+def test_sign_in_mail_without_redis_is_a_retryable_error(stack, create_user):
+    user = create_user()
+    stack.redis.kill()
+
+    response = user.call("POST", "/auth/magic", {"email": user.user.email})
+
+    assert response.status_code == 503
+
+
 def test_booking_does_not_wait_for_a_redis_that_hangs(stack, stay):
     response_id = stay.create_offer()
 
@@ -117,6 +127,21 @@ def test_database_outage_is_a_retryable_error_and_every_process_recovers(stay, d
     with stay.host.open_socket() as socket:
         stay.traveller.post("/requests", stay.request_body)
         receive_event(socket, "request:changed")
+
+
+def test_first_call_after_a_database_restart_succeeds_promptly(stay, database_faults):
+    # Four calls that wait together leave four connections in the server's pool.
+    with ThreadPoolExecutor() as executor, database_faults.lock_table(Place, "ACCESS EXCLUSIVE"):
+        for _ in range(4):
+            executor.submit(stay.host.call, "GET", "/places")
+        database_faults.wait_until_blocked("SELECT", session_count=4)
+    with database_faults.refuse_connections():
+        pass
+
+    response = stay.host.call("GET", "/places")
+
+    assert response.ok
+    assert response.elapsed.total_seconds() < PROMPT_REPLY_SECONDS
 
 
 def test_lock_timeout_is_a_retryable_error_that_stores_nothing(stay, database_faults):

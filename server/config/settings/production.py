@@ -56,10 +56,6 @@ _database["OPTIONS"] = {
 }
 DATABASES = {"default": _database}
 
-DRF_STANDARDIZED_ERRORS = {
-    "EXCEPTION_HANDLER_CLASS": "staycall.core.outages.DatabaseOutageExceptionHandler"
-}
-
 REDIS_URL = env.str("REDIS_URL")
 
 CHANNEL_LAYERS = {

@@ -18,7 +18,8 @@ CELERY_TASK_DEFAULT_QUEUE = "default"
 # The outbox and the periodic tasks name a queue with each call.
 CELERY_TASK_ROUTES = {
     "staycall.accounts.tasks.send_sign_in_mail": {"queue": "mail"},
-    "staycall.place_management.tasks.*": {"queue": "bulk"},
+    # The default priority, 0, is the highest, so a new request goes ahead of calendar imports.
+    "staycall.place_management.tasks.*": {"queue": "bulk", "priority": 6},
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ACKS_LATE = True

@@ -7,5 +7,5 @@ class NotificationDeliveryConfig(AppConfig):
     name = "staycall.notification_delivery"
 
     def ready(self) -> None:
-        # The outbox enqueues these tasks by name, and only a worker discovers tasks by itself.
+        # The outbox enqueues its task by name, and only a worker discovers tasks by itself.
         import_module(f"{self.name}.tasks")

@@ -11,12 +11,6 @@ def deliver_event(event_id: int) -> None:
     dispatch_event(event_id)
 
 
-# Expo accepts 600 messages a second, and a batch has up to 100 recipients.
-@shared_task(reject_on_worker_lost=False, rate_limit="5/s")
-def deliver_bulk_push(event_id: int) -> None:
-    dispatch_event(event_id)
-
-
 @shared_task
 def check_push_receipts() -> None:
     push_services.check_push_receipts()

@@ -18,16 +18,17 @@ MAX_EVENTS_PER_RETRY_RUN = 1000
 DELIVERED_RETENTION = timedelta(days=1)
 UNDELIVERED_RETENTION = timedelta(days=7)
 
-# Named, not imported, because the delivery tasks depend on every app that publishes events.
-_TASK_MODULE = "staycall.notification_delivery.tasks"
-_DEFAULT_ROUTE = ("deliver_event", "default")
-_ROUTE_BY_KIND: dict[str, tuple[str, str]] = {
-    EventKind.REQUEST_CREATED: ("deliver_event", "bulk"),
-    EventKind.REQUEST_CLOSED: ("deliver_event", "bulk"),
-    EventKind.PLACES_CHANGED: ("deliver_event", "bulk"),
-    EventKind.BULK_PUSH_REQUESTED: ("deliver_bulk_push", "bulk"),
-    EventKind.BOOKING_MAIL_REQUESTED: ("deliver_event", "mail"),
-    EventKind.REPORT_CREATED: ("deliver_event", "mail"),
+# Named, not imported, because the task depends on every app that publishes events.
+DELIVERY_TASK_NAME = "staycall.notification_delivery.tasks.deliver_event"
+
+_ROUTE_BY_KIND: dict[str, dict[str, Any]] = {
+    EventKind.REQUEST_CREATED: {"queue": "bulk"},
+    EventKind.REQUEST_CLOSED: {"queue": "bulk"},
+    EventKind.PLACES_CHANGED: {"queue": "bulk"},
+    # The default priority, 0, is the highest, so a new request goes ahead of earlier ones' pushes.
+    EventKind.BULK_PUSH_REQUESTED: {"queue": "bulk", "priority": 3},
+    EventKind.BOOKING_MAIL_REQUESTED: {"queue": "mail"},
+    EventKind.REPORT_CREATED: {"queue": "mail"},
 }
 
 
@@ -83,7 +84,5 @@ def _calculate_retry_delay(retry_count: int) -> timedelta:
 
 
 def _enqueue_delivery(event: OutboxEvent) -> None:
-    task_name, queue = _ROUTE_BY_KIND.get(event.kind, _DEFAULT_ROUTE)
-    enqueue_on_commit(
-        current_app.signature(f"{_TASK_MODULE}.{task_name}", args=(event.id,), queue=queue)
-    )
+    route = _ROUTE_BY_KIND.get(event.kind, {"queue": "default"})
+    enqueue_on_commit(current_app.signature(DELIVERY_TASK_NAME, args=(event.id,), **route))

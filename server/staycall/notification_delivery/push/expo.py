@@ -1,6 +1,7 @@
 """The Expo push API, which forwards to Apple's and Google's push services."""
 
 import re
+import time
 from collections.abc import Sequence
 from typing import Any
 
@@ -16,6 +17,9 @@ from staycall.notification_delivery.push.sender import (
 )
 
 MAX_MESSAGES_PER_CALL = 100
+# Expo accepts 600 a second, and the bulk worker has two processes. Celery's `rate_limit` is not
+# used, because under a backlog it slows to one task a second.
+MAX_MESSAGES_PER_SECOND = 300
 TIMEOUT_SECONDS = 5
 
 _TOKEN_PATTERN = re.compile(r"Expo(nent)?PushToken\[[^\]]+\]")
@@ -71,7 +75,9 @@ def _send_messages(messages: Sequence[PushMessage]) -> dict[str, PushResult]:
         }
         for message in messages
     ]
+    earliest_end = time.monotonic() + len(messages) / MAX_MESSAGES_PER_SECOND
     tickets = _call_api("send", body)
+    time.sleep(max(0, earliest_end - time.monotonic()))
     return {
         message.token: _parse_result(ticket)
         for message, ticket in zip(messages, tickets, strict=True)

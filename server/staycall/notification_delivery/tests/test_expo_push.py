@@ -1,3 +1,4 @@
+import time
 from datetime import timedelta
 
 import pytest
@@ -65,6 +66,15 @@ def test_250_messages_take_three_calls(expo):
     ExpoPushSender().send_batch(build_messages(*tokens))
 
     assert (len(expo.authorization_headers), len(expo.messages)) == (3, 250)
+
+
+def test_sender_keeps_to_300_messages_a_second():
+    messages = build_messages(*(f"ExponentPushToken[{index}]" for index in range(60)))
+    start = time.monotonic()
+
+    ExpoPushSender().send_batch(messages)
+
+    assert time.monotonic() - start >= 0.2
 
 
 def test_malformed_token_is_not_sent_and_fails_no_other(expo):
