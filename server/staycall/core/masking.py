@@ -62,13 +62,32 @@ def _normalize_character(character: str) -> str:
 
 
 def _find_phone_numbers(text: str, region: str) -> Iterator[Span]:
-    searched_text = patterns.NON_PHONE_NUMBER.sub(lambda match: "\n" * len(match[0]), text)
+    searched_text = patterns.NON_PHONE_NUMBER.sub(lambda match: ";" * len(match[0]), text)
     for match in patterns.SPELLED_DIGITS.finditer(searched_text):
         yield match.span()
     for match in patterns.DIGIT_RUN.finditer(searched_text):
         digit_run = _strip_trailing_quantity(match[0], region)
-        if _is_long_number(digit_run) or _is_valid_number(digit_run, region):
+        if _is_phone_number(digit_run, region):
             yield match.start(), match.start() + len(digit_run)
+    for match in patterns.MULTILINE_DIGIT_RUN.finditer(searched_text):
+        if _is_split_phone_number(match[0], region):
+            yield match.span()
+
+
+def _is_phone_number(digit_run: str, region: str) -> bool:
+    return _is_long_number(digit_run) or _is_valid_number(digit_run, region)
+
+
+def _is_split_phone_number(digit_run: str, region: str) -> bool:
+    """Whether the lines of `digit_run` are one number. It must be valid, as a list is long too."""
+    lines = digit_run.splitlines()
+    number = "".join(digit_run.split())
+    return (
+        len(lines) > 1
+        and _is_long_number(number)
+        and _is_valid_number(number, region)
+        and not any(_is_phone_number(line.strip(), region) for line in lines)
+    )
 
 
 def _strip_trailing_quantity(digit_run: str, region: str) -> str:

@@ -39,6 +39,10 @@ _GROUP_SEPARATOR = r"(?:(?!\.[ ]\d)[ \t._*/·|~-]){0,3}"
 
 DIGIT_RUN = re.compile(rf"(?:(?<!\d)\+[ ]?)?{_DIGIT_GROUP}(?:{_GROUP_SEPARATOR}{_DIGIT_GROUP})*+")
 
+_LINE_BREAK = r"[ -]?(?:\r?\n){1,2}[ ]?"
+
+MULTILINE_DIGIT_RUN = re.compile(rf"{DIGIT_RUN.pattern}(?:{_LINE_BREAK}{DIGIT_RUN.pattern})*+")
+
 _DIGIT_WORD = r"(?:zero|oh|one|two|three|four|five|six|seven|eight|nine)"
 
 SPELLED_DIGITS = re.compile(

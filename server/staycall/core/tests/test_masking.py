@@ -69,6 +69,36 @@ def test_dates_prices_and_postcodes_are_kept(text):
     assert mask_contacts(text, region="PT") == text
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Call 912 345\n678 today", "Call ••••• today"),
+        ("912\r\n345 \r\n\r\n678", "•••••"),
+        ("9\n1\n2\n3\n4\n5\n6\n7\n8", "•••••"),
+        ("+44 20\n7946 0958", "•••••"),
+    ],
+)
+def test_valid_number_split_by_line_breaks_is_masked(text, expected):
+    assert mask_contacts(text, region="PT") == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Prices:\n85\n95\n110\n130",
+        "Gate 9123\n12.03.2027\n45678 is the door",
+        "Rua Augusta 91\n2750-642 Cascais",
+        "Wi-Fi 12345678\n2. Take the lift",
+    ],
+)
+def test_unrelated_numbers_on_consecutive_lines_are_kept(text):
+    assert mask_contacts(text, region="PT") == text
+
+
+def test_complete_number_does_not_absorb_the_next_line():
+    assert mask_contacts("030 23125123\n2 adults", region="DE") == "•••••\n2 adults"
+
+
 @pytest.mark.parametrize(("region", "expected"), [("DK", "•••••"), ("PT", "32 12 34 56")])
 def test_short_national_number_is_masked_in_its_own_region(region, expected):
     assert mask_contacts("32 12 34 56", region=region) == expected
@@ -89,7 +119,9 @@ def test_result_is_never_longer_than_the_text(text):
     assert len(mask_contacts(text, region="LU")) <= len(text)
 
 
-@pytest.mark.parametrize("unit", ["1", "1 ", "a", "a.", "a@", "a dot ", "12.03.", "(1)", "田"])
+@pytest.mark.parametrize(
+    "unit", ["1", "1 ", "1\n", "a", "a.", "a@", "a dot ", "12.03.", "(1)", "田"]
+)
 def test_time_is_linear_in_the_length(unit):
     def measure_seconds(repeat_count):
         started_at = time.process_time()
