@@ -9,7 +9,8 @@ from PIL import ExifTags, Image, ImageCms, ImageOps
 
 from staycall.core.errors import FieldError
 
-MAX_PHOTO_PIXELS = 50_000_000
+# A camera sold as 50 megapixels has slightly more, such as 8160 by 6144.
+MAX_PHOTO_PIXELS = 50_999_999
 LARGE_EDGE_PIXELS = 1920
 THUMBNAIL_EDGE_PIXELS = 800
 JPEG_QUALITY = 82
