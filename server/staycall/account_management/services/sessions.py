@@ -1,9 +1,11 @@
 """The sign-in and password writes that revoke tokens."""
 
 from dataclasses import dataclass
+from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 from knox.models import AuthToken
 from rest_framework.exceptions import AuthenticationFailed
@@ -11,6 +13,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from staycall.accounts.locks import lock_active_user
 from staycall.accounts.models import User
 from staycall.accounts.services import create_session_token
+from staycall.core.database import lock_rows
 from staycall.core.errors import FieldError
 from staycall.notifications.socket_events import close_revoked_sockets
 
@@ -24,8 +27,14 @@ class LinkSession:
 def revoke_tokens(user: User, *, except_token: AuthToken | None = None) -> None:
     """End the sessions of `user`, with their push registrations and open sockets."""
     tokens = AuthToken.objects.filter(user=user)
-    (tokens.exclude(pk=except_token.pk) if except_token else tokens).delete()
-    close_revoked_sockets(user.id)
+    _delete_tokens(user.id, tokens.exclude(pk=except_token.pk) if except_token else tokens)
+
+
+def _delete_tokens(user_id: UUID, tokens: QuerySet[AuthToken]) -> None:
+    # Waits for `register_device`, whose uncommitted DeviceToken the cascade would miss.
+    lock_rows(tokens)
+    tokens.delete()
+    close_revoked_sockets(user_id)
 
 
 @transaction.atomic
@@ -47,8 +56,7 @@ def sign_in_verified_address(*, email: str) -> LinkSession:
 
 @transaction.atomic
 def sign_out(*, auth_token: AuthToken) -> None:
-    auth_token.delete()
-    close_revoked_sockets(auth_token.user_id)
+    _delete_tokens(auth_token.user_id, AuthToken.objects.filter(pk=auth_token.pk))
 
 
 @transaction.atomic

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, prefetch_related_objects
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
@@ -47,9 +47,11 @@ def answer_responses(*, host: User, answers: Sequence[Answer]) -> list[PlaceResp
     """Store all `answers`, or none if one of them is refused."""
     answers_by_id = {answer.response_id: answer for answer in answers}
     responses = PlaceResponse.objects.filter(host=host, id__in=answers_by_id)
-    locked_responses = lock_rows(responses.select_related("request"))
+    locked_responses = lock_rows(responses)
     if len(locked_responses) != len(answers_by_id):
         raise Http404
+    # A join would return a request as it was before the wait for the locks.
+    prefetch_related_objects(locked_responses, "request")
 
     for response in locked_responses:
         _apply_answer(response, answers_by_id[response.id])
@@ -103,7 +105,7 @@ def _pass_responses(response_ids: list[UUID]) -> None:
 
 @transaction.atomic
 def decline_offer(*, traveller: User, response_id: UUID) -> PlaceResponse:
-    responses = PlaceResponse.objects.filter(request__traveller=traveller).select_related("request")
+    responses = PlaceResponse.objects.filter(request__traveller=traveller)
     response = get_object_or_404(order_for_locking(responses), id=response_id)
     require_allowed_action(response, ResponseAction.DECLINE)
     response.state = ResponseState.DECLINED

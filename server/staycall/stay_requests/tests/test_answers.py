@@ -4,11 +4,13 @@ import pytest
 
 from staycall.core.errors import ConflictError
 from staycall.core.tests.api import get_error
+from staycall.core.tests.concurrency import run_while_blocked_by
 from staycall.stay_requests.services.answers import (
     Answer,
     answer_responses,
     close_responses_between,
 )
+from staycall.stay_requests.services.closing import cancel_request
 from staycall.stay_requests.tests.builders import block_nights, get_stored_state
 from staycall.stay_requests.tests.factories import PlaceResponseFactory
 
@@ -67,6 +69,20 @@ def test_cannot_answer_after_an_unstored_expiry(post_action, create_response, ho
     clock.move_to(response.request.expires_at)
 
     assert get_error(post_action(host, response, "accept")) == (409, "request_expired", None)
+
+
+@pytest.mark.django_db(transaction=True)
+def test_answer_that_loses_to_a_cancellation_names_it(
+    post_action, create_response, traveller, host
+):
+    response = create_response()
+
+    result = run_while_blocked_by(
+        lambda: cancel_request(traveller=traveller, request_id=response.request_id),
+        lambda: post_action(host, response, "accept"),
+    )
+
+    assert get_error(result) == (409, "request_cancelled", None)
 
 
 def test_cannot_offer_blocked_nights(post_action, create_response, host):
