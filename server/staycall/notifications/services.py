@@ -11,7 +11,7 @@ from rest_framework.exceptions import AuthenticationFailed
 from staycall.accounts.models import User
 from staycall.core.database import lock_rows
 from staycall.core.errors import FieldError
-from staycall.notifications.models import DeviceToken, Notification, NotificationPreferences
+from staycall.notifications.models import DeviceToken, Notification, NotificationPreferences, Presence
 
 NOTIFICATION_RETENTION = timedelta(days=90)
 DELETION_BATCH_SIZE = 10_000
@@ -38,6 +38,10 @@ def update_preferences(*, user: User, **changes: Any) -> NotificationPreferences
     return preferences
 
 
+def clear_minimum_budget(*, user: User) -> None:
+    NotificationPreferences.objects.filter(user=user).update(minimum_budget_minor=None)
+
+
 @transaction.atomic
 def register_device(*, auth_token: AuthToken, token: str, platform: str) -> None:
     """Make `token` the session's one push address, taking it from any other session or account."""
@@ -51,9 +55,10 @@ def register_device(*, auth_token: AuthToken, token: str, platform: str) -> None
 
 
 def delete_notification_data(*, user: User) -> None:
-    """Erase the notifications and preferences of a deleted account."""
+    """Erase the notifications, preferences and presence of a deleted account."""
     Notification.objects.filter(recipient=user).delete()
     NotificationPreferences.objects.filter(user=user).delete()
+    Presence.objects.filter(user=user).delete()
 
 
 def delete_old_notifications() -> None:

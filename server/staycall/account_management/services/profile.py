@@ -6,6 +6,7 @@ from staycall.accounts.locks import lock_active_user
 from staycall.accounts.models import User
 from staycall.core.errors import FieldError
 from staycall.core.masking import mask_contacts
+from staycall.notifications.services import clear_minimum_budget
 
 
 @transaction.atomic
@@ -39,5 +40,9 @@ def _set_country(user: User, country: str) -> None:
             "You can't change your country while you have a place.",
             code="country_locked",
         )
+    currency = get_countries_by_code()[country].currency
+    if currency != user.currency:
+        # It is an amount in the old currency, and amounts are never converted.
+        clear_minimum_budget(user=user)
     user.country = country
-    user.currency = get_countries_by_code()[country].currency
+    user.currency = currency

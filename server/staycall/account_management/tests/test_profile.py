@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from staycall.accounts.tests.factories import UserFactory
 from staycall.core.tests.api import get_error
+from staycall.notifications.models import NotificationPreferences
 from staycall.places.tests.factories import PlaceFactory
 
 
@@ -94,6 +95,16 @@ def test_deleted_place_does_not_lock_the_country(create_client, host):
     PlaceFactory(host=host, active=False, deleted_at=timezone.now())
 
     assert create_client(host).patch("/me", {"country": "GB"}).json()["currency"] == "GBP"
+
+
+@pytest.mark.parametrize(("country", "expected"), [("ES", 6000), ("JP", None)])
+def test_new_currency_clears_the_minimum_budget_for_pushes(create_client, host, country, expected):
+    client = create_client(host)
+    client.patch("/notifications/preferences", {"minimum_budget_minor": 6000})
+
+    client.patch("/me", {"country": country})
+
+    assert NotificationPreferences.objects.get().minimum_budget_minor == expected
 
 
 def test_read_only_fields_are_ignored(create_client, traveller):
