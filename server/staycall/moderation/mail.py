@@ -1,3 +1,5 @@
+import logging
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from django.conf import settings
@@ -6,6 +8,10 @@ from django.urls import reverse
 from staycall.accounts.models import User
 from staycall.core.mail import Mail, MailAction, send_branded_mail
 from staycall.moderation.models import Report
+
+logger = logging.getLogger(__name__)
+
+MIN_PERMANENT_FAILURE_CODE = 500
 
 
 def send_report_mail(report_id: UUID) -> None:
@@ -23,4 +29,10 @@ def send_report_mail(report_id: UUID) -> None:
         action=MailAction("Open the report", f"{settings.PUBLIC_URL}{admin_path}"),
     )
     for staff_member in User.objects.filter(is_staff=True, is_active=True):
-        send_branded_mail(staff_member.email, mail)
+        try:
+            send_branded_mail(staff_member.email, mail)
+        except SMTPRecipientsRefused as error:
+            if any(code < MIN_PERMANENT_FAILURE_CODE for code, _ in error.recipients.values()):
+                raise
+            # Each retry would mail the earlier staff members again and never reach the later ones.
+            logger.warning("The mail server refused the address of user %s.", staff_member.id)

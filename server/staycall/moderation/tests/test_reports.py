@@ -1,16 +1,36 @@
 from datetime import UTC, datetime
+from urllib.parse import urlsplit
 
 import pytest
 
+from dev.server.production_stack.mail_sink import MailSink
 from staycall.accounts.tests.factories import UserFactory
 from staycall.bookings.tests.factories import book_stay
 from staycall.core.tests.api import get_error
 from staycall.messaging.tests.factories import send_as_host
+from staycall.moderation.mail import send_report_mail
 from staycall.moderation.models import Report
 from staycall.reviews.services import create_review
 from staycall.stay_requests.tests.factories import PlaceResponseFactory
 
 pytestmark = pytest.mark.django_db
+
+
+class MailSinkWithClosedMailbox(MailSink):
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        if address == "closed@example.com":
+            return "550 No such mailbox"
+        envelope.rcpt_tos.append(address)
+        return "250 OK"
+
+
+@pytest.fixture
+def mail_sink(settings):
+    with MailSinkWithClosedMailbox() as sink:
+        address = urlsplit(sink.url)
+        settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
+        settings.EMAIL_HOST, settings.EMAIL_PORT = address.hostname, address.port
+        yield sink
 
 
 @pytest.fixture
@@ -120,3 +140,13 @@ def test_staff_get_a_mail_with_a_link_to_the_report(
     [message] = mailoutbox
     assert (message.to, message.subject) == (["staff@example.com"], "User report: Scam or spam")
     assert f"https://staycall.example/admin/moderation/report/{report_id}/change/" in message.body
+
+
+def test_closed_staff_mailbox_does_not_stop_the_other_mails(send_report, offer, mail_sink):
+    for email in ["closed@example.com", "staff@example.com"]:
+        UserFactory(email=email, is_staff=True)
+    report_id = send_report(offer.request.traveller, "user", offer.host).json()["id"]
+
+    send_report_mail(report_id)
+
+    assert [message["To"] for message in mail_sink.messages] == ["staff@example.com"]
