@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, OptionSheet, Text, Touchable } from '@/components/ui';
 import type { Currency } from '@/lib/money';
@@ -27,7 +27,6 @@ export function CurrencyPicker({ value, pinCurrency, onChange }: CurrencyPickerP
   ].map(({ code, name }) => ({ value: code, label: name, description: code }));
 
   async function openSheet() {
-    Keyboard.dismiss();
     const error = isError ? (await refetch()).error : null;
     if (error) toastError(error);
     else setIsOpen(true);

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useImperativeHandle, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, DateTile, FieldError, IconText, Notice, Stepper } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
@@ -59,7 +59,6 @@ function DatesField({ control, pinDetails }: StayCardProps) {
   const error = (end && findDatesError(field.value, pinDetails)) ?? fieldState.error?.message;
 
   function openSheet() {
-    Keyboard.dismiss();
     setIsSheetVisible(true);
   }
 

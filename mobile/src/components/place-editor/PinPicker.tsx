@@ -14,6 +14,7 @@ import {
   WORLD_CAMERA,
 } from '@/components/map';
 import { ActionBar, Button, IconButton, Text, ToastOutlet } from '@/components/ui';
+import { useBlurCallback } from '@/hooks/use-blur-callback';
 import type { Coordinate } from '@/lib/geo';
 import { haptics, spacing } from '@/theme';
 
@@ -35,6 +36,7 @@ function PickerContent({ initialPin, onConfirm, onClose }: PickerProps) {
     initialPin && { center: initialPin, radiusKm: STREET_RADIUS_KM },
   );
   const shownCamera = camera ?? initialCenter?.camera ?? WORLD_CAMERA;
+  useBlurCallback(onClose);
 
   function dropPin(coordinate: Coordinate) {
     haptics.select();

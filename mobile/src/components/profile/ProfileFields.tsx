@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   FormTextField,
@@ -40,11 +40,6 @@ function LoadedFields({
   const country = countries.find(({ code }) => code === field.value);
   const countryHintKey = isCountryLocked ? 'form.countryLockedHint' : 'form.countryHint';
 
-  function openCountrySheet() {
-    Keyboard.dismiss();
-    setIsCountrySheetVisible(true);
-  }
-
   return (
     <>
       <FormTextField
@@ -68,7 +63,7 @@ function LoadedFields({
         error={fieldState.error?.message}
         icon={Globe}
         disabled={isCountryLocked}
-        onPress={openCountrySheet}
+        onPress={() => setIsCountrySheetVisible(true)}
       />
       <FormTextField
         control={form.control}

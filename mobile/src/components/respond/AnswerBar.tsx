@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { canAnswer } from '@/components/inbox/response-outcome';
 import { ActionBar, Button, ConfirmationSheet } from '@/components/ui';
@@ -61,11 +60,6 @@ export function AnswerBar({ form, entry, responses }: AnswerBarProps) {
       : t('respond.send.counterWithoutPrice');
   }
 
-  function openConfirmation(answers: DraftAnswer[]) {
-    Keyboard.dismiss();
-    setDraftAnswers(answers);
-  }
-
   function reportInvalidPrice(errors: FieldErrors<AnswerFormValues>) {
     haptics.warn();
     // In a long list the row with the error can be off screen.
@@ -101,11 +95,11 @@ export function AnswerBar({ form, entry, responses }: AnswerBarProps) {
           <Button
             label={getButtonLabel()}
             disabled={chosenIds.length === 0 || !isOnline}
-            onPress={() => form.handleSubmit(openConfirmation, reportInvalidPrice)()}
+            onPress={() => form.handleSubmit(setDraftAnswers, reportInvalidPrice)()}
           />
         </ActionBar>
       ) : (
-        <LeaveBar responses={responses} />
+        <LeaveBar requestId={entry.request_id} responses={responses} />
       )}
       <AnswerConfirmationSheet
         entry={entry}

@@ -8,13 +8,15 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { Keyboard, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 
+import { useBlurCallback } from '@/hooks/use-blur-callback';
 import { radii, useTheme } from '@/theme';
 
 import { runAfterSheetsClose, trackClosingSheet } from './closing-sheets';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -29,7 +31,7 @@ interface SheetContentProps extends PropsWithChildren {
   scroll?: boolean;
 }
 
-export interface SheetProps extends SheetContentProps {
+interface SheetProps extends SheetContentProps {
   visible: boolean;
 }
 
@@ -45,13 +47,7 @@ function SheetContent({ title, onClose, footer, scroll = true, children }: Sheet
         <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
       </View>
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={{ flexGrow: 0, flexShrink: 1 }}
-        >
-          <View className={contentClassName}>{children}</View>
-        </ScrollView>
+        <SheetScrollView className={contentClassName}>{children}</SheetScrollView>
       ) : (
         <View className={`shrink ${contentClassName}`}>{children}</View>
       )}
@@ -83,6 +79,8 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
   useLayoutEffect(() => (visible ? undefined : trackClosingSheet()), [visible]);
 
   useEffect(() => {
+    // The library does not notice a keyboard that was already open, and would open behind it.
+    Keyboard.dismiss();
     if (visible) return runAfterSheetsClose(() => sheetRef.current?.show());
     sheetRef.current?.hide();
   }, [visible]);
@@ -90,6 +88,9 @@ function SheetModal({ visible, onDismiss, onClosed, children }: SheetModalProps)
   function reportDismissal() {
     if (latestProps.current.visible) latestProps.current.onDismiss();
   }
+
+  // A native modal would stay on top of the screen that a link or a push message opens.
+  useBlurCallback(reportDismissal);
 
   return (
     <ActionSheet

@@ -1,7 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 
 import { toast } from '@/lib/toast';
 import { renderScreen } from '@/testing';
@@ -114,6 +115,24 @@ describe('Sheet', () => {
 
     await waitFor(() => expect(screen.queryByText('First')).not.toBeOnTheScreen());
     expect(screen.getByText('Open: null')).toBeOnTheScreen();
+  });
+
+  it('closes when a link opens another screen', async () => {
+    renderScreen(<TwoSheets />);
+    await screen.findByText('First');
+
+    act(() => router.push('/activity'));
+
+    expect(screen.getByText('Open: null', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('dismisses the keyboard when it opens', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    renderScreen(<TwoSheets />);
+
+    await screen.findByText('First');
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('opens only after the previous sheet has closed', async () => {
