@@ -1,8 +1,8 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { Button, ConfirmationSheet } from '@/components/ui';
-import { renderScreen } from '@/testing';
+import { pressButton, renderScreen } from '@/testing';
 
 import { useUnsavedChangesGuard } from './use-unsaved-changes-guard';
 
@@ -27,10 +27,6 @@ function openEditor() {
   const view = renderScreen(<DirtyEditor />, { route: 'places/new', url: '/places' });
   act(() => router.push('/places/new'));
   return view;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('stays on the screen when the user keeps editing', async () => {

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import { t } from 'i18next';
+
+import { i18n } from '@/locales/i18n';
 
 dayjs.extend(utc);
 
@@ -117,7 +118,7 @@ export function formatWeekdayRange(start: CalendarDate, end: CalendarDate): stri
 }
 
 export function formatNights(nightCount: number): string {
-  return t('common:nights', { count: nightCount });
+  return i18n.t('common:nights', { count: nightCount });
 }
 
 /** Drops the seconds of an `HH:mm:ss` time of day. */

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
-import { t } from 'i18next';
+
+import { i18n } from '@/locales/i18n';
 
 // Callers pass `now` from `useNow`: React Compiler would cache a time that is read in here.
 
@@ -22,8 +23,8 @@ export function formatMonthYear(instant: Instant): string {
 /** Returns "Today", "Yesterday", "Fri 12 Mar", or "12 Mar 2026" in another year. */
 export function formatDayLabel(instant: Instant, now: Date): string {
   const day = dayjs(instant);
-  if (day.isSame(now, 'day')) return t('common:time.today');
-  if (day.add(1, 'day').isSame(now, 'day')) return t('common:time.yesterday');
+  if (day.isSame(now, 'day')) return i18n.t('common:time.today');
+  if (day.add(1, 'day').isSame(now, 'day')) return i18n.t('common:time.yesterday');
   return day.format(day.isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY');
 }
 
@@ -31,9 +32,9 @@ export function formatDayLabel(instant: Instant, now: Date): string {
 export function formatRelativeTime(instant: Instant, now: Date): string {
   const minuteCount = dayjs(now).diff(instant, 'minute');
   const hourCount = dayjs(now).diff(instant, 'hour');
-  if (minuteCount < 1) return t('common:time.justNow');
-  if (hourCount < 1) return t('common:time.minutesAgo', { count: minuteCount });
-  if (hourCount < 24) return t('common:time.hoursAgo', { count: hourCount });
+  if (minuteCount < 1) return i18n.t('common:time.justNow');
+  if (hourCount < 1) return i18n.t('common:time.minutesAgo', { count: minuteCount });
+  if (hourCount < 24) return i18n.t('common:time.hoursAgo', { count: hourCount });
   return formatDayLabel(instant, now);
 }
 
@@ -49,13 +50,13 @@ export function isDeadlineUrgent(deadline: Instant, now: Date): boolean {
 /** Returns "Closes in 9 h". It rounds down, so it never promises more time than is left. */
 export function formatDeadline(deadline: Instant, now: Date): string {
   const hoursLeft = getHoursUntil(deadline, now);
-  if (hoursLeft <= 0) return t('common:time.closed');
+  if (hoursLeft <= 0) return i18n.t('common:time.closed');
   if (hoursLeft < 1) {
     const minuteCount = Math.max(1, dayjs(deadline).diff(now, 'minute'));
-    return t('common:time.closesInMinutes', { count: minuteCount });
+    return i18n.t('common:time.closesInMinutes', { count: minuteCount });
   }
   if (hoursLeft < DEADLINE_IN_HOURS_LIMIT) {
-    return t('common:time.closesInHours', { count: Math.floor(hoursLeft) });
+    return i18n.t('common:time.closesInHours', { count: Math.floor(hoursLeft) });
   }
-  return t('common:time.closesInDays', { count: Math.floor(hoursLeft / 24) });
+  return i18n.t('common:time.closesInDays', { count: Math.floor(hoursLeft / 24) });
 }

@@ -1,5 +1,6 @@
 import { getLocales } from 'expo-localization';
-import { t } from 'i18next';
+
+import { i18n } from '@/locales/i18n';
 
 /** The exponent comes from the server: `Intl` disagrees with ISO 4217 for IDR, HUF, COP and PKR. */
 export interface Currency {
@@ -7,7 +8,7 @@ export interface Currency {
   currency_exponent: number;
 }
 
-export interface NumberSeparators {
+interface NumberSeparators {
   decimal: string;
   grouping: string;
 }
@@ -113,29 +114,29 @@ export function parseMoney(
   separators = getDeviceSeparators(),
 ): ParsedMoney {
   const text = normalizeAmountText(input.replace(getCurrencySymbol(currency), ''));
-  if (text === '') return reject(t('common:money.empty'));
+  if (text === '') return reject(i18n.t('common:money.empty'));
 
   const { whole, mark, fraction } = splitAmountText(text, separators);
   const hasValidWhole = /^\d*$/.test(whole) || GROUPED_DIGITS_PATTERN.test(whole);
   if (!/\d/.test(text) || !hasValidWhole || (mark !== '' && whole.includes(mark))) {
-    return reject(t('common:money.invalid', { example: exponent === 0 ? '8500' : '85.50' }));
+    return reject(i18n.t('common:money.invalid', { example: exponent === 0 ? '8500' : '85.50' }));
   }
 
   // "1.200" is 1200 to some people and 1.2 to others, unless the locale and the currency settle it.
   const isLocaleDecimal = mark === separators.decimal && exponent === fraction.length;
   if (mark !== '' && GROUPED_DIGITS_PATTERN.test(text) && !isLocaleDecimal) {
-    return reject(t('common:money.ambiguous', { whole: whole + fraction }));
+    return reject(i18n.t('common:money.ambiguous', { whole: whole + fraction }));
   }
 
   if (fraction.length > exponent) {
     return reject(
       exponent === 0
-        ? t('common:money.noDecimals', { currency })
-        : t('common:money.tooManyDecimals', { count: exponent }),
+        ? i18n.t('common:money.noDecimals', { currency })
+        : i18n.t('common:money.tooManyDecimals', { count: exponent }),
     );
   }
 
   const amountMinor = Number(whole.replace(/\D/g, '') + fraction.padEnd(exponent, '0'));
-  if (amountMinor >= 10 ** MAX_AMOUNT_DIGITS) return reject(t('common:money.tooLarge'));
+  if (amountMinor >= 10 ** MAX_AMOUNT_DIGITS) return reject(i18n.t('common:money.tooLarge'));
   return { ok: true, amountMinor };
 }

@@ -1,21 +1,21 @@
-import { t } from 'i18next';
+import { i18n } from '@/locales/i18n';
 
-export interface Party {
+interface Party {
   adults: number;
   children: number;
 }
 
 /** Returns "2 adults" or "2 adults, 1 child". */
 export function formatParty({ adults, children }: Party): string {
-  const adultsText = t('common:adults', { count: adults });
+  const adultsText = i18n.t('common:adults', { count: adults });
   return children === 0
     ? adultsText
-    : `${adultsText}, ${t('common:children', { count: children })}`;
+    : `${adultsText}, ${i18n.t('common:children', { count: children })}`;
 }
 
 /** Returns "2 adults", or "3 guests" when the party has children. */
 export function formatPartyShort(party: Party): string {
   return party.children === 0
     ? formatParty(party)
-    : t('common:guests', { count: party.adults + party.children });
+    : i18n.t('common:guests', { count: party.adults + party.children });
 }

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '@/locales/i18n';
 
 /** Joins the non-empty `details` with a middle dot. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
@@ -15,7 +15,7 @@ export function getCountOptions(count: number) {
 }
 
 export function formatDistance(distanceKm: number): string {
-  return t('common:distance', { distance: Number(distanceKm.toFixed(1)) });
+  return i18n.t('common:distance', { distance: Number(distanceKm.toFixed(1)) });
 }
 
 /** Removes case and accents, so that a search for "sao tome" finds "São Tomé". */

@@ -20,7 +20,7 @@ export type BookingContact = Schemas['BookingContact'];
 /** `confirmed` holds the current stays, then the upcoming ones. */
 export type BookingGroup = 'confirmed' | 'past' | 'cancelled';
 
-export function getBookingListOptions(role: Role, group: BookingGroup) {
+function getBookingListOptions(role: Role, group: BookingGroup) {
   return infiniteQueryOptions({
     queryKey: [...queryKeys.bookings, 'list', role, group],
     ...cursorPaging,

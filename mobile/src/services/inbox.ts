@@ -10,8 +10,7 @@ import type { Schemas } from './types';
 export type InboxRequest = Schemas['InboxRequest'];
 export type InboxResponse = Schemas['InboxResponse'];
 export type HostResponse = Schemas['HostResponse'];
-export type RequestSummary = Schemas['RequestSummary'];
-export type Answer = Schemas['AnswerRequest'];
+export type Answer = Schemas['AnswerInputRequest'];
 export type AnswerAction = Answer['action'];
 export type InboxStatus = 'new' | 'answered';
 export type InboxSort = 'newest' | 'budget' | 'check_in';
@@ -21,6 +20,8 @@ export interface InboxFilters {
   sort: InboxSort;
   placeId: string | null;
 }
+
+export const DEFAULT_INBOX_FILTERS: InboxFilters = { sort: 'newest', placeId: null };
 
 export function useInbox(status: InboxStatus, { sort, placeId }: InboxFilters) {
   const query = { status, sort, place_id: placeId ?? undefined };

@@ -1,6 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-export interface CursorPage<Item> {
+interface CursorPage<Item> {
   results: Item[];
   next?: string | null;
 }

@@ -8,7 +8,7 @@ import type { Schemas } from './types';
 
 export type PlaceCalendar = Schemas['PlaceCalendar'];
 export type BlockReason = Schemas['BlockedDate']['reason'];
-export type CalendarSync = Schemas['CalendarSync'];
+type CalendarSync = Schemas['CalendarSync'];
 export type CalendarFeed = Schemas['CalendarFeed'];
 
 const SYNC_POLL_INTERVAL_MS = 2000;

@@ -7,10 +7,10 @@ import { invalidateResources, queryClient } from './query-client';
 import type { Schemas } from './types';
 
 export type ReachInput = Schemas['ReachInputRequest'];
-export type PriceGuideInput = Schemas['PriceGuideInputRequest'];
-export type NewRequest = Schemas['StayRequestInputRequest'];
+type PriceGuideInput = Schemas['PriceGuideInputRequest'];
+type NewRequest = Schemas['StayRequestInputRequest'];
 
-export const REACH_DELAY_MS = 500;
+const REACH_DELAY_MS = 500;
 
 // Outside `queryKeys`, so that a count is never restored from disk or refetched on socket events.
 const REACH_QUERY_KEY = ['reach'];

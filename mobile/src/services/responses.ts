@@ -28,7 +28,7 @@ export type OfferSort = NonNullable<ResponseFilters['sort']>;
 
 export const DEFAULT_OFFER_SORT: OfferSort = 'price';
 
-export function getResponseOptions(id: string) {
+function getResponseOptions(id: string) {
   return queryOptions({
     queryKey: [...queryKeys.responses, 'detail', id],
     queryFn: ({ signal }) =>

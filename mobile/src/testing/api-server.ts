@@ -9,7 +9,7 @@ export const apiServer = setupServer();
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** The parsed body of a JSON request. */
   body: unknown;
   headers: Headers;

@@ -1,15 +1,9 @@
-// Whether React prints this depends on timing, so failing on it would make tests flaky.
-const ACT_WARNING = 'inside a test was not wrapped in act';
-
 /** Intercepts console errors and warnings. Returns the function that throws those seen so far. */
 export function guardConsole(): () => void {
-  const { error: printError } = console;
   const messages: string[] = [];
 
   function recordMessage(...parameters: unknown[]): void {
-    const message = parameters.map(String).join(' ');
-    if (message.includes(ACT_WARNING)) printError(...parameters);
-    else messages.push(message);
+    messages.push(parameters.map(String).join(' '));
   }
 
   Object.assign(console, { error: recordMessage, warn: recordMessage });

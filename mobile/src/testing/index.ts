@@ -1,4 +1,5 @@
-export { createAdapters, createTokenStorage } from './adapters';
-export { API_URL, apiServer, buildErrorResponse, buildPage, mockApi } from './api-server';
-export { renderRoutes, renderScreen, setOnline, signInAs, TEST_TOKEN } from './render';
+export { createAdapters } from './adapters';
+export { buildErrorResponse, buildPage, mockApi } from './api-server';
+export { pressButton } from './interactions';
+export { renderRoutes, renderScreen, setOnline, signInAs } from './render';
 export { buildCurrentUser } from './users';

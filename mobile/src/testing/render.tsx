@@ -15,7 +15,7 @@ import { createAdapters } from './adapters';
 import { API_URL, mockApi } from './api-server';
 import { buildCurrentUser } from './users';
 
-export const TEST_TOKEN = 'test-token';
+const TEST_TOKEN = 'test-token';
 
 interface AppOptions {
   /** The path to open. */

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { RequestDetailsScreen } from '@/components/new-request/RequestDetailsScreen';
+import { RequestFormScreen } from '@/components/new-request/RequestFormScreen';
 import { resetRequestDraft, type RequestDraft } from '@/stores/request-draft';
 
 import { mockApi } from './api-server';
@@ -18,7 +18,7 @@ export function renderDetails(draft: Partial<RequestDraft> = {}) {
     budget: '85',
     ...draft,
   });
-  return renderScreen(<RequestDetailsScreen />, { url: '/requests/new/details' });
+  return renderScreen(<RequestFormScreen />, { url: '/requests/new/details' });
 }
 
 export async function renderCountedDetails(draft?: Partial<RequestDraft>) {
@@ -29,12 +29,6 @@ export async function renderCountedDetails(draft?: Partial<RequestDraft>) {
 
 export function getSendButton() {
   return screen.getByRole('button', { name: 'Send request' });
-}
-
-// userEvent.press waits outside act(), where the count's timer and a sheet's animation would warn.
-export async function pressButton(label: string | RegExp) {
-  const button = screen.getByLabelText(label);
-  await act(async () => fireEvent.press(button));
 }
 
 /** Mocks what the details step loads, and returns the list of reach calls. */

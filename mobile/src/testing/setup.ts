@@ -1,7 +1,7 @@
 import '@/locales/i18n';
 
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/query-client';
 import { configureSession, endSession } from '@/services/session';
@@ -10,12 +10,9 @@ import { createTokenStorage } from './adapters';
 import { API_URL, apiServer } from './api-server';
 import { guardConsole } from './console-guard';
 import { installFakeWebSocket } from './socket';
-import { trackTimeouts } from './timeouts';
+import { interceptTimeouts } from './timeouts';
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// Query updates arrive on a timer, outside any act() call of the test.
-notifyManager.setNotifyFunction((notify) => void act(notify));
 
 const defaultOptions = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({
@@ -43,4 +40,4 @@ afterEach(guardConsole());
 afterAll(() => apiServer.close());
 
 // A closing sheet leaves a timeout, which would fire during the next test file and fail it.
-afterAll(trackTimeouts());
+afterAll(interceptTimeouts());

@@ -13,7 +13,7 @@ import { getErrorMessage, showFormError } from '@/services/error-messages';
 import { haptics } from '@/theme';
 
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './credential-input-props';
-import { buildEmailSchema } from './credential-schemas';
+import { createEmailSchema } from './credential-schemas';
 
 export function SignInForm() {
   const { t } = useTranslation('auth');
@@ -23,7 +23,7 @@ export function SignInForm() {
   const form = useForm({
     resolver: zodResolver(
       z.object({
-        email: buildEmailSchema(t),
+        email: createEmailSchema(t),
         password: z.string().min(1, t('errors.passwordRequired')),
       }),
     ),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { ActionBar, BackHeader, Button, FormTextField, Screen, Text } from '@/components/ui';
+import { BackHeader, Button, FormTextField, OfflineNote, Text } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { openExternalLink } from '@/lib/external-links';
 import { useAbout } from '@/services/account';
@@ -14,13 +14,14 @@ import { showFormError } from '@/services/error-messages';
 
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './credential-input-props';
 import {
-  buildEmailSchema,
-  buildNewPasswordSchema,
+  createEmailSchema,
+  createNewPasswordSchema,
   MIN_PASSWORD_LENGTH,
 } from './credential-schemas';
 import { FormIntro } from './FormIntro';
+import { HeroScreen } from './HeroScreen';
 
-function LegalLink({ label, url }: { label: string; url: string | null }) {
+function LegalLink({ label, url }: { label: string; url?: string | null }) {
   if (!url) return null;
   return (
     <Button
@@ -36,17 +37,16 @@ function LegalLink({ label, url }: { label: string; url: string | null }) {
 function LegalLinks() {
   const { t } = useTranslation('auth');
   const { data: about } = useAbout();
-  if (!about) return null;
   return (
-    <View className="mt-auto pt-4">
-      {about.terms_url && (
+    <View className="min-h-3">
+      {about?.terms_url && (
         <Text variant="caption" color="muted" className="text-center">
           {t('signUp.agreement')}
         </Text>
       )}
-      <View className="-mb-3 flex-row flex-wrap justify-center">
-        <LegalLink label={t('signUp.terms')} url={about.terms_url} />
-        <LegalLink label={t('signUp.privacy')} url={about.privacy_url} />
+      <View className="flex-row flex-wrap justify-center">
+        <LegalLink label={t('signUp.terms')} url={about?.terms_url} />
+        <LegalLink label={t('signUp.privacy')} url={about?.privacy_url} />
       </View>
     </View>
   );
@@ -59,7 +59,7 @@ export function SignUpScreen() {
   const signUp = useSignUp();
   const form = useForm({
     resolver: zodResolver(
-      z.object({ email: buildEmailSchema(t), password: buildNewPasswordSchema(t) }),
+      z.object({ email: createEmailSchema(t), password: createNewPasswordSchema(t) }),
     ),
     defaultValues: { email, password: '' },
   });
@@ -70,25 +70,13 @@ export function SignUpScreen() {
   });
 
   return (
-    <Screen
-      header={<BackHeader />}
-      contentClassName="gap-4"
-      footer={
-        <ActionBar offlineNote={t('signUp.offline')}>
-          <Button
-            label={t('signUp.submit')}
-            loading={signUp.isPending}
-            disabled={!isOnline}
-            onPress={() => submitCredentials()}
-          />
-        </ActionBar>
-      }
-    >
+    <HeroScreen header={<BackHeader />}>
       <FormIntro title={t('signUp.title')} message={t('signUp.message')} />
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}
         name="email"
+        surface="inset"
         label={t('fields.email')}
         placeholder={t('fields.emailPlaceholder')}
         onSubmitEditing={() => form.setFocus('password')}
@@ -97,13 +85,21 @@ export function SignUpScreen() {
         {...PASSWORD_INPUT_PROPS}
         control={form.control}
         name="password"
+        surface="inset"
         label={t('fields.password')}
         hint={t('fields.passwordHint', { count: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         returnKeyType="go"
         onSubmitEditing={() => submitCredentials()}
       />
+      <OfflineNote message={t('signUp.offline')} />
+      <Button
+        label={t('signUp.submit')}
+        loading={signUp.isPending}
+        disabled={!isOnline}
+        onPress={() => submitCredentials()}
+      />
       <LegalLinks />
-    </Screen>
+    </HeroScreen>
   );
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 export const MIN_PASSWORD_LENGTH = 8;
 
-export function buildEmailSchema(t: TFunction<'auth'>) {
+export function createEmailSchema(t: TFunction<'auth'>) {
   // The lenient pattern leaves the last word to the server, which accepts international domains.
   return z
     .string()
@@ -12,7 +12,7 @@ export function buildEmailSchema(t: TFunction<'auth'>) {
     .regex(z.regexes.unicodeEmail, t('errors.emailInvalid'));
 }
 
-export function buildNewPasswordSchema(t: TFunction<'auth'>) {
+export function createNewPasswordSchema(t: TFunction<'auth'>) {
   return z
     .string()
     .min(MIN_PASSWORD_LENGTH, t('errors.passwordTooShort', { count: MIN_PASSWORD_LENGTH }));

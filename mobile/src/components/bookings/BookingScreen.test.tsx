@@ -3,7 +3,7 @@ import * as Clipboard from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
 import type { Booking } from '@/services/bookings';
-import { mockApi, renderScreen, setOnline } from '@/testing';
+import { mockApi, pressButton, renderScreen, setOnline } from '@/testing';
 import { buildBooking } from '@/testing/bookings';
 
 import { BookingScreen } from './BookingScreen';
@@ -27,10 +27,6 @@ async function renderBooking(overrides: Partial<Booking> = {}) {
   return view;
 }
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 it('shows the address, phone and arrival instructions of a confirmed booking', async () => {
   await renderBooking();
 
@@ -49,6 +45,14 @@ it('hides the contact details of a cached booking that has since ended', async (
   await renderBooking({ completes_at: '2020-01-01T00:00:00Z' });
 
   expect(screen.queryByText('Rua do Exemplo 14, Lisboa')).toBeNull();
+});
+
+it('opens the booked place', async () => {
+  const { getPathname } = await renderBooking();
+
+  await pressButton(/^See the place/);
+
+  expect(getPathname()).toBe('/offers/response-1');
 });
 
 it('calls the other side', async () => {

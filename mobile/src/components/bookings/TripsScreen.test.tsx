@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { Booking, BookingGroup } from '@/services/bookings';
-import { buildPage, mockApi, renderScreen } from '@/testing';
+import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBooking } from '@/testing/bookings';
 import { buildBadges } from '@/testing/notifications';
 
@@ -27,7 +27,7 @@ it('opens a past trip', async () => {
   const { getPathname } = renderTrips({ past: [buildBooking({ state: 'completed' })] });
 
   await userEvent.press(await screen.findByRole('tab', { name: 'Past' }));
-  await userEvent.press(await screen.findByRole('button', { name: /Alfama Terrace/ }));
+  await pressButton(/Alfama Terrace/);
 
   expect(getPathname()).toBe('/bookings/booking-1');
 });
@@ -36,7 +36,7 @@ it('prompts for a review even when no trip is upcoming', async () => {
   const { getPathname } = renderTrips({ awaitingReview: [buildBooking()] });
   await screen.findByText('No trips booked');
 
-  await userEvent.press(await screen.findByRole('button', { name: /How was Alfama Terrace/ }));
+  await pressButton(/How was Alfama Terrace/);
 
   expect(getPathname()).toBe('/bookings/booking-1/review');
 });

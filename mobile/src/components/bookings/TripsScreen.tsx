@@ -1,14 +1,14 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { startRequest } from '@/components/new-request/start-request';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Screen, TabHeader } from '@/components/ui';
-import { useStartRequest } from '@/hooks/use-start-request';
 
 import { BookingList } from './BookingList';
 
 export function TripsScreen() {
   const { t } = useTranslation(['bookings', 'common']);
-  const startRequest = useStartRequest();
   return (
     <Screen
       scroll={false}
@@ -22,7 +22,7 @@ export function TripsScreen() {
     >
       <BookingList
         role="traveller"
-        emptyAction={{ label: t('common:actions.postStay'), onPress: startRequest }}
+        emptyAction={{ label: t('common:actions.postStay'), icon: Plus, onPress: startRequest }}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { CalendarFeed } from '@/services/place-calendar';
-import { buildErrorResponse, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildCalendarFeed, buildOwnPlace } from '@/testing/places';
 
 import { CalendarSyncScreen } from './CalendarSyncScreen';
@@ -20,10 +20,6 @@ function renderSync(feeds: CalendarFeed[] = []) {
   mockApi('get', '/places/:id/calendar-sync', buildSync(feeds));
   const options = { route: 'places/[id]/calendar-sync', url: '/places/place-1/calendar-sync' };
   renderScreen(<CalendarSyncScreen />, options);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function connectFeed(url: string) {

@@ -1,7 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setMessageDraft } from '@/stores/message-drafts';
-import { buildPage, mockApi, renderScreen } from '@/testing';
+import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBadges } from '@/testing/notifications';
 import { buildThreadSummary } from '@/testing/threads';
 
@@ -15,7 +15,7 @@ test('a row names its unread count and opens the thread', async () => {
   mockApi('get', '/threads', buildPage([buildThreadSummary({ unread_count: 2 })]));
   const { getPathname } = renderScreen(<MessagesScreen />);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Casa das Janelas.*2 unread/ }));
+  await pressButton(/^Casa das Janelas.*2 unread/);
 
   expect(getPathname()).toBe('/threads/response-1');
 });
@@ -42,7 +42,7 @@ test('an empty list leads a host to the inbox', async () => {
   mockApi('get', '/threads', buildPage([]));
   const { getPathname } = renderScreen(<MessagesScreen />, { role: 'host' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open your inbox' }));
+  await pressButton('Open your inbox');
 
   expect(getPathname()).toBe('/inbox');
 });

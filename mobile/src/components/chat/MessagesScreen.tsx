@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { startRequest } from '@/components/new-request/start-request';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import {
   EmptyState,
@@ -10,7 +12,6 @@ import {
   SkeletonList,
   TabHeader,
 } from '@/components/ui';
-import { useStartRequest } from '@/hooks/use-start-request';
 import { flattenPages } from '@/services/pagination';
 import { useThreads } from '@/services/threads';
 import { useRole } from '@/stores/role';
@@ -20,13 +21,12 @@ import { ThreadRow } from './ThreadRow';
 export function MessagesScreen() {
   const { t } = useTranslation(['chat', 'common']);
   const role = useRole();
-  const startRequest = useStartRequest();
   const query = useThreads(role);
 
   const emptyAction =
     role === 'host'
       ? { label: t('list.openInbox'), onPress: () => router.navigate('/inbox') }
-      : { label: t('common:actions.postStay'), onPress: () => startRequest() };
+      : { label: t('common:actions.postStay'), icon: Plus, onPress: startRequest };
 
   return (
     <Screen

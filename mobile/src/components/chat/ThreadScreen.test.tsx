@@ -5,7 +5,7 @@ import { useLiveUpdates } from '@/hooks/use-live-updates';
 import type { Message } from '@/services/messages';
 import { queryClient } from '@/services/query-client';
 import { useRoleStore } from '@/stores/role';
-import { buildErrorResponse, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildOfferDetail } from '@/testing/offers';
 import { getLatestSocket } from '@/testing/socket';
 import { buildMessage, buildMessages, buildThread, mockMessagePages } from '@/testing/threads';
@@ -73,7 +73,7 @@ test('a failed message can be deleted', async () => {
   mockApi('post', MESSAGES_PATH, buildErrorResponse(500));
   await sendMessage('Hello');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
 
   expect(screen.queryByText('Hello')).toBeNull();
 });

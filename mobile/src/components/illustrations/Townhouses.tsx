@@ -7,7 +7,7 @@ const FLOOR_HEIGHT = 26;
 const GROUND_FLOOR_HEIGHT = 34;
 const WINDOW_WIDTH = 10;
 
-export interface Townhouse {
+interface Townhouse {
   x: number;
   width: number;
   upperFloorCount: number;

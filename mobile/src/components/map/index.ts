@@ -1,5 +1,3 @@
-export type { MapCamera, MapPriceTag } from '@/adapters/map/types';
-
 export { CitySearch } from './CitySearch';
 export { MapSurface } from './MapSurface';
 export { MapThumbnail } from './MapThumbnail';

@@ -8,12 +8,12 @@ import { withTimeout } from '@/lib/with-timeout';
 import { fetchIpCity } from '@/services/geo';
 
 export const WORLD_CAMERA: MapCamera = { center: { lat: 25, lng: 0 }, radiusKm: 6000 };
-export const LOOKUP_TIMEOUT_MS = 4000;
+const LOOKUP_TIMEOUT_MS = 4000;
 
 const DEVICE_RADIUS_KM = 2;
 const CITY_RADIUS_KM = 10;
 
-export interface InitialMapCenter {
+interface InitialMapCenter {
   source: 'device' | 'ip' | 'world';
   camera: MapCamera;
 }

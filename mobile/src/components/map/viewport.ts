@@ -37,7 +37,7 @@ export function toWorldPoint({ lat, lng }: Coordinate): Point {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
 }
 
-export function fromWorldPoint({ x, y }: Point): Coordinate {
+function fromWorldPoint({ x, y }: Point): Coordinate {
   const latRadians = Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI));
   return { lat: (latRadians * 180) / Math.PI, lng: (x - 0.5) * 360 };
 }

@@ -7,7 +7,7 @@ import type { LocationAdapter } from '@/adapters/location/types';
 import { CitySearch } from '@/components/map/CitySearch';
 import type { Coordinate } from '@/lib/geo';
 import { resetRequestDraft, useRequestDraft } from '@/stores/request-draft';
-import { buildErrorResponse, createAdapters, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, createAdapters, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildPinDetails, buildReach, LISBON_PIN } from '@/testing/request-drafts';
 import { haptics } from '@/theme';
 
@@ -134,7 +134,7 @@ describe('my location', () => {
     await renderWithoutPermission();
     await userEvent.press(getButton('Use my location'));
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
 
     await screen.findByText('31 places in range');
     expect(getMap().props.pin).toEqual(LISBON_PIN);
@@ -145,9 +145,9 @@ describe('my location', () => {
       requestPermission: async () => 'blocked',
     });
     await userEvent.press(getButton('Use my location'));
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+    await pressButton('Open Settings');
 
     expect(adapters.location.openSettings).toHaveBeenCalledTimes(1);
   });
@@ -236,7 +236,7 @@ describe('the count', () => {
     mockApi('post', '/requests/reach', buildReach(0, 12));
     renderMapStep();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Widen to 12 km' }));
+    await pressButton('Widen to 12 km');
 
     expect(useRequestDraft.getState().radiusKm).toBe(12);
   });
@@ -260,7 +260,7 @@ describe('city search', () => {
     mockApi('get', '/geo/cities', [{ ...porto, ...PORTO_PIN }]);
     await searchFor('oporto');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Porto, Portugal' }));
+    await pressButton('Porto, Portugal');
 
     expect(useRequestDraft.getState().pin).toEqual(PORTO_PIN);
   });

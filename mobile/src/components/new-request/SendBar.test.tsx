@@ -1,14 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useRequestDraft } from '@/stores/request-draft';
-import { buildErrorResponse, mockApi } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton } from '@/testing';
 import {
   BUDGET_LABEL,
   CREATED_REQUEST,
   getSendButton,
   mockDetailsApi,
   NOTE_LABEL,
-  pressButton,
   renderCountedDetails,
   renderDetails,
 } from '@/testing/request-details';

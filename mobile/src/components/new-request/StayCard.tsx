@@ -53,7 +53,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
   const { t } = useTranslation(['requestForm', 'common']);
   const { field, fieldState } = useController({ control, name: 'dates' });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const showsNightCount = useWindowDimensions().width >= MIN_WIDTH_FOR_NIGHT_COUNT;
+  const isNightCountVisible = useWindowDimensions().width >= MIN_WIDTH_FOR_NIGHT_COUNT;
   const { start, end } = field.value;
   // Complete dates are checked at once, since moving the pin or midnight can invalidate them.
   const error = (end && findDatesError(field.value, pinDetails)) ?? fieldState.error?.message;
@@ -75,7 +75,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
         />
         <DateTile
           label={
-            start && end && showsNightCount
+            start && end && isNightCountVisible
               ? t('dates.checkOutWithNights', { nights: formatNights(countNights(start, end)) })
               : t('common:checkOut')
           }

@@ -6,7 +6,7 @@ import { formatMoney, parseMoney } from '@/lib/money';
 import { i18n } from '@/locales/i18n';
 import type { PinDetails } from '@/services/geo';
 
-export const MAX_NIGHT_COUNT = 30;
+const MAX_NIGHT_COUNT = 30;
 export const MAX_NOTE_LENGTH = 500;
 export const PARTY_LIMITS = { adults: { min: 1, max: 16 }, children: { min: 0, max: 10 } };
 

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { Notification } from '@/services/notifications';
 import { useRoleStore } from '@/stores/role';
-import { buildErrorResponse, buildPage, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBadges, buildNotification } from '@/testing/notifications';
 
 import { ActivityScreen } from './ActivityScreen';
@@ -17,7 +17,7 @@ test('the bell shows the unread count and opens Activity', async () => {
   mockApi('get', '/badges', buildBadges({ unread_notification_count: 3 }));
   const { getPathname } = renderScreen(<NotificationBell />);
 
-  await userEvent.press(await screen.findByRole('button', { name: /^Activity.*3/ }));
+  await pressButton(/^Activity.*3/);
 
   expect(getPathname()).toBe('/activity');
 });
@@ -68,7 +68,7 @@ test('a host notification opens its request in the host role', async () => {
     buildNotification({ kind: 'request_received', role: 'host' }),
   );
 
-  await userEvent.press(await screen.findByRole('button', { name: /New request from Maya/ }));
+  await pressButton(/New request from Maya/);
 
   expect(getPathname()).toBe('/respond/request-1');
   expect(useRoleStore.getState().role).toBe('host');
@@ -77,7 +77,7 @@ test('a host notification opens its request in the host role', async () => {
 test('an empty list offers the notification settings', async () => {
   const { getPathname } = renderActivity();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Choose your notifications' }));
+  await pressButton('Choose your notifications');
 
   expect(getPathname()).toBe('/settings/notifications');
 });

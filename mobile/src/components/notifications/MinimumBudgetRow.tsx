@@ -14,7 +14,7 @@ import {
 } from '@/services/notification-preferences';
 
 /** An empty field and zero both mean no minimum. */
-function createSchema(currency: Currency) {
+function createMinimumBudgetSchema(currency: Currency) {
   return z.object({
     amount: z.string().transform((text, context) => {
       if (text.trim() === '') return null;
@@ -37,7 +37,7 @@ function MinimumBudgetForm({ preferences, onSaved }: MinimumBudgetFormProps) {
   const { mutate, isPending } = useUpdateNotificationPreferences();
   const savedMinor = preferences.minimum_budget_minor;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createSchema(preferences)),
+    resolver: zodResolver(createMinimumBudgetSchema(preferences)),
     defaultValues: { amount: savedMinor ? formatMoneyInput(savedMinor, preferences) : '' },
   });
 

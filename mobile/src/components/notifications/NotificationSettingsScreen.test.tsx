@@ -1,7 +1,14 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { NotificationPreferences } from '@/services/notification-preferences';
-import { buildErrorResponse, createAdapters, mockApi, renderScreen, setOnline } from '@/testing';
+import {
+  buildErrorResponse,
+  createAdapters,
+  mockApi,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import { buildPreferences } from '@/testing/notifications';
 
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
@@ -23,7 +30,7 @@ function renderSettings(saved: Partial<NotificationPreferences> = {}, adapters =
 }
 
 async function saveMinimumBudget(text: string) {
-  await userEvent.press(await screen.findByRole('button', { name: /Minimum budget/ }));
+  await pressButton(/Minimum budget/);
   const field = await screen.findByLabelText('Price per night');
   await userEvent.clear(field);
   if (text) await userEvent.paste(field, text);
@@ -52,7 +59,7 @@ test('a failed change is reported and its switch returns', async () => {
 test('quiet hours are saved with the time zone of the phone', async () => {
   const { getChanges } = renderSettings({ quiet_hours_enabled: true });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'From: 22:00' }));
+  await pressButton('From: 22:00');
   await userEvent.press(await screen.findByRole('radio', { name: '21:00' }));
 
   expect(await screen.findByText(/^New York time/)).toBeOnTheScreen();
@@ -94,7 +101,7 @@ test('offline, the settings are disabled with the reason', async () => {
 test('granting the permission removes the notice', async () => {
   renderSettings();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on notifications' }));
+  await pressButton('Turn on notifications');
 
   await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
 });
@@ -104,7 +111,7 @@ test('a denied permission links to the system settings', async () => {
   jest.mocked(adapters.push.getPermission).mockResolvedValue('denied');
   renderSettings({}, adapters);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   expect(adapters.push.openSettings).toHaveBeenCalled();
 });

@@ -13,7 +13,7 @@ const targetSchema = z.object({
   booking_id: z.string().nullish(),
 });
 
-export type NotificationTarget = z.infer<typeof targetSchema>;
+type NotificationTarget = z.infer<typeof targetSchema>;
 
 export function parsePushTarget(data: unknown): NotificationTarget | undefined {
   return targetSchema.safeParse(data).data;

@@ -3,7 +3,7 @@ import type { BlockReason, PlaceCalendar } from '@/services/place-calendar';
 import type { Tone } from '@/theme';
 
 export type NightStatus = BlockReason | 'conflict';
-export type ReasonsByNight = Map<CalendarDate, BlockReason[]>;
+type ReasonsByNight = Map<CalendarDate, BlockReason[]>;
 
 export const STATUS_TONES: Record<NightStatus, Tone> = {
   host: 'neutral',

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { OwnPlace } from '@/services/places';
-import { buildPage, mockApi, renderScreen } from '@/testing';
+import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBadges } from '@/testing/notifications';
 import { buildOwnPlace } from '@/testing/places';
 
@@ -17,7 +17,7 @@ function renderPlaces(places: OwnPlace[], activeCount = places.length) {
 test('the empty state opens the editor for a new place', async () => {
   const { getPathname } = renderPlaces([]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a place' }));
+  await pressButton('Add a place');
 
   expect(getPathname()).toBe('/places/new');
 });

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { useAuthStore } from '@/stores/auth';
-import { buildErrorResponse, buildPage, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBooking } from '@/testing/bookings';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
@@ -20,7 +20,7 @@ it('links to the booking that blocks the deletion', async () => {
   mockApi('get', '/bookings', buildPage([BOOKING]));
   const { getPathname } = renderScreen(<DeleteAccountScreen />);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Your trip/ }));
+  await pressButton(/Your trip/);
 
   expect(getPathname()).toBe('/bookings/booking-1');
 });

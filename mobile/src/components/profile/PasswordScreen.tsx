@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { PASSWORD_INPUT_PROPS } from '@/components/auth/credential-input-props';
-import { buildNewPasswordSchema, MIN_PASSWORD_LENGTH } from '@/components/auth/credential-schemas';
+import { createNewPasswordSchema, MIN_PASSWORD_LENGTH } from '@/components/auth/credential-schemas';
 import { ActionBar, BackHeader, Button, FormTextField, Screen } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { toast } from '@/lib/toast';
@@ -27,7 +27,7 @@ export function PasswordScreen() {
         current_password: isCurrentPasswordRequired
           ? z.string().min(1, tAuth('errors.passwordRequired'))
           : z.string(),
-        new_password: buildNewPasswordSchema(tAuth),
+        new_password: createNewPasswordSchema(tAuth),
       }),
     ),
     defaultValues: { current_password: '', new_password: '' },

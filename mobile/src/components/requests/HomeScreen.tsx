@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
+import { startRequest } from '@/components/new-request/start-request';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
 import {
@@ -14,7 +15,6 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { useStartRequest } from '@/hooks/use-start-request';
 import { useCurrentUser } from '@/services/me';
 import { flattenPages } from '@/services/pagination';
 import { useRequests } from '@/services/requests';
@@ -49,7 +49,6 @@ function RequestCard({ request }: RequestProps) {
 
 export function HomeScreen() {
   const { t } = useTranslation(['requests', 'common']);
-  const startRequest = useStartRequest();
   const query = useRequests();
   const requests = flattenPages(query.data);
   return (
@@ -86,7 +85,7 @@ export function HomeScreen() {
             action={{
               label: t('common:actions.postStay'),
               icon: Plus,
-              onPress: () => startRequest(),
+              onPress: startRequest,
             }}
           />
         }

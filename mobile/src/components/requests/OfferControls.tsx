@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
@@ -30,7 +30,6 @@ interface OfferControlsProps extends RequestProps {
 /** The offer and answer counts, the questions, the link to the map, and the sort and type chips. */
 export function OfferControls({ request, filters, onChange }: OfferControlsProps) {
   const { t } = useTranslation(['requests', 'common']);
-  const router = useRouter();
   // The server sorts and filters, so these need a connection.
   const isOnline = useIsOnline();
   const [isPickingType, setIsPickingType] = useState(false);
@@ -53,7 +52,7 @@ export function OfferControls({ request, filters, onChange }: OfferControlsProps
   }
 
   return (
-    <View className="gap-1">
+    <View className="-mb-1 gap-1.5 pt-1">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center gap-x-2">

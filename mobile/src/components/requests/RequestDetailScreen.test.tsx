@@ -2,7 +2,14 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { StayRequest } from '@/services/requests';
 import type { Offer } from '@/services/responses';
-import { buildErrorResponse, buildPage, mockApi, renderScreen, setOnline } from '@/testing';
+import {
+  buildErrorResponse,
+  buildPage,
+  mockApi,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import { buildOffer, buildOfferDetail, buildPlaceDetail, buildStayRequest } from '@/testing/offers';
 
 import { RequestDetailScreen } from './RequestDetailScreen';
@@ -27,10 +34,6 @@ function renderRequest(request: StayRequest, responsesByGroup: Record<string, Of
 function renderTwoOffers() {
   const request = buildStayRequest({ counts: { offer_count: 2, answered_count: 2 } });
   return renderRequest(request, { offers: [buildOffer(), ACCEPTED_OFFER] });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('an open request', () => {

@@ -15,19 +15,19 @@ import { RequestTerms } from './RequestTerms';
  */
 export function RequestTermsButton({ request, onCancel }: RequestProps & { onCancel: () => void }) {
   const { t } = useTranslation('requests');
-  const [showsTerms, setShowsTerms] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function startCancellation() {
-    setShowsTerms(false);
+    setIsSheetOpen(false);
     onCancel();
   }
 
   return (
     <>
-      <IconButton icon={Ellipsis} label={t('summary.open')} onPress={() => setShowsTerms(true)} />
+      <IconButton icon={Ellipsis} label={t('summary.open')} onPress={() => setIsSheetOpen(true)} />
       <Sheet
-        visible={showsTerms}
-        onClose={() => setShowsTerms(false)}
+        visible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         title={t('summary.title')}
         footer={<CancelRequestButton onPress={startCancellation} />}
       >

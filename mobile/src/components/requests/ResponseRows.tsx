@@ -1,4 +1,4 @@
-import { useRouter, type Href } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +23,6 @@ interface NavigationProps {
 
 function ResponseRow({ offer, request, onNavigate }: OfferProps & NavigationProps) {
   const { t } = useTranslation(['requests', 'offers', 'common']);
-  const router = useRouter();
   const { place, state, close_reason: closeReason, unread_count: unreadCount } = offer;
   const rowProps = {
     title: place.name,
@@ -50,7 +49,7 @@ function ResponseRow({ offer, request, onNavigate }: OfferProps & NavigationProp
     );
   }
 
-  const namedPrice = offer.responded_at !== null && state !== 'passed';
+  const hasOfferedPrice = offer.responded_at !== null && state !== 'passed';
   return (
     <ListRow
       {...rowProps}
@@ -58,7 +57,7 @@ function ResponseRow({ offer, request, onNavigate }: OfferProps & NavigationProp
         closeReason
           ? t(`offers:closeReasons.${closeReason}`)
           : t(`common:placeTypes.${place.place_type}`),
-        namedPrice && formatMoney(offer.nightly_minor, request),
+        hasOfferedPrice && formatMoney(offer.nightly_minor, request),
       )}
       trailing={closeReason ? <OfferBadge offer={offer} request={request} /> : undefined}
       onPress={() => openRoute(`/offers/${offer.id}`)}

@@ -1,7 +1,6 @@
-import { t } from 'i18next';
-
 import { formatDateRange } from '@/lib/dates';
 import { formatCount, getCountOptions } from '@/lib/text';
+import { i18n } from '@/locales/i18n';
 import type { StayRequest } from '@/services/requests';
 
 export interface RequestProps {
@@ -9,7 +8,7 @@ export interface RequestProps {
 }
 
 export function getRequestTitle(request: StayRequest): string {
-  return request.city_name || t('requests:untitled');
+  return request.city_name || i18n.t('requests:untitled');
 }
 
 export function formatRequestDates(request: StayRequest): string {
@@ -17,7 +16,7 @@ export function formatRequestDates(request: StayRequest): string {
 }
 
 export function formatAnswerCount(request: StayRequest): string {
-  return t('requests:answered', {
+  return i18n.t('requests:answered', {
     ...getCountOptions(request.reach_count),
     answeredCount: formatCount(request.counts.answered_count),
   });

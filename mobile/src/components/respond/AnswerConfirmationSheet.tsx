@@ -6,7 +6,8 @@ import { View } from 'react-native';
 
 import { ConfirmationSheet, Divider, IconText, Text } from '@/components/ui';
 import { formatMoney } from '@/lib/money';
-import type { InboxRequest, RequestSummary } from '@/services/inbox';
+import type { InboxRequest } from '@/services/inbox';
+import type { RequestSummary } from '@/services/requests';
 
 import { groupAnswers, type DraftAnswer } from './answer-form';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormMoneyField } from '@/components/ui';
 import { formatMoney, parseMoney } from '@/lib/money';
 import { i18n } from '@/locales/i18n';
-import type { RequestSummary } from '@/services/inbox';
+import type { RequestSummary } from '@/services/requests';
 
 import type { AnswerFieldProps } from './use-answer-choice';
 

@@ -2,10 +2,34 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar, Button } from '@/components/ui';
-import type { HostResponse } from '@/services/inbox';
+import { DEFAULT_INBOX_FILTERS, useInbox, type HostResponse } from '@/services/inbox';
+import { flattenPages } from '@/services/pagination';
 
-/** The next step once no place can answer: the booking if there is one, else the Inbox. */
-export function LeaveBar({ responses }: { responses: HostResponse[] }) {
+interface LeaveBarProps {
+  requestId: string;
+  responses: HostResponse[];
+}
+
+function NextRequestButton({ requestId }: { requestId: string }) {
+  const { t } = useTranslation('inbox');
+  const newEntries = flattenPages(useInbox('new', DEFAULT_INBOX_FILTERS).data);
+  const nextEntry = newEntries.find((entry) => entry.request_id !== requestId);
+  return nextEntry ? (
+    <Button
+      label={t('respond.nextRequest')}
+      onPress={() => router.replace(`/respond/${nextEntry.request_id}`)}
+    />
+  ) : (
+    <Button
+      variant="secondary"
+      label={t('respond.backToInbox')}
+      onPress={() => router.dismissTo('/inbox')}
+    />
+  );
+}
+
+/** The next step once no place can answer: the booking, else a new request, else the Inbox. */
+export function LeaveBar({ requestId, responses }: LeaveBarProps) {
   const { t } = useTranslation('inbox');
   const bookingId = responses.find((response) => response.booking_id)?.booking_id;
   return (
@@ -16,11 +40,7 @@ export function LeaveBar({ responses }: { responses: HostResponse[] }) {
           onPress={() => router.push(`/bookings/${bookingId}`)}
         />
       ) : (
-        <Button
-          variant="secondary"
-          label={t('respond.backToInbox')}
-          onPress={() => router.dismissTo('/inbox')}
-        />
+        <NextRequestButton requestId={requestId} />
       )}
     </ActionBar>
   );

@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { formatMoneyInput, parseMoney, type ParsedMoney } from '@/lib/money';
 import { i18n } from '@/locales/i18n';
-import type { AnswerAction, HostResponse, RequestSummary } from '@/services/inbox';
+import type { AnswerAction, HostResponse } from '@/services/inbox';
+import type { RequestSummary } from '@/services/requests';
 
 export const ANSWER_ACTIONS = ['accept', 'counter', 'pass'] as const;
 
@@ -29,7 +30,7 @@ export const EMPTY_ANSWER_FORM: AnswerFormValues = { actions: {}, prices: {} };
 const t = i18n.getFixedT(null, 'inbox');
 
 /** Parses a counter, which must be positive and differ from the budget. */
-export function parseCounter(text: string, request: RequestSummary): ParsedMoney {
+function parseCounter(text: string, request: RequestSummary): ParsedMoney {
   const counter = parseMoney(text, request);
   if (!counter.ok) return counter;
   if (counter.amountMinor === 0) return { ok: false, message: t('respond.counterTooLow') };

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 
-import type { AnswerAction, HostResponse, RequestSummary } from '@/services/inbox';
+import type { AnswerAction, HostResponse } from '@/services/inbox';
+import type { RequestSummary } from '@/services/requests';
 
 import { getRememberedPrice, type AnswerForm } from './answer-form';
 

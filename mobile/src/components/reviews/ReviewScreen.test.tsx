@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { Booking } from '@/services/bookings';
-import { buildErrorResponse, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildBooking, buildOwnReview } from '@/testing/bookings';
 
 import { ReviewScreen } from './ReviewScreen';
@@ -37,7 +37,7 @@ it('asks a host about the guest', async () => {
 it('requires stars', async () => {
   renderReview();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Send review' }));
+  await pressButton('Send review');
 
   expect(await screen.findByText('Choose from 1 to 5 stars.')).toBeOnTheScreen();
 });

@@ -14,10 +14,9 @@ interface BlockSheetProps {
   visible: boolean;
   onClose: () => void;
   user: BlockTarget;
-  onBlocked?: () => void;
 }
 
-export function BlockSheet({ visible, onClose, user, onBlocked }: BlockSheetProps) {
+export function BlockSheet({ visible, onClose, user }: BlockSheetProps) {
   const { t } = useTranslation('safety');
   const blockUser = useBlockUser();
   const name = user.display_name;
@@ -25,7 +24,6 @@ export function BlockSheet({ visible, onClose, user, onBlocked }: BlockSheetProp
   function finishBlocking() {
     toast.success(t('block.done', { name }));
     onClose();
-    onBlocked?.();
   }
 
   return (

@@ -1,6 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildErrorResponse, mockApi, renderScreen } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton, renderScreen } from '@/testing';
 
 import { SafetySheet } from './SafetySheet';
 
@@ -8,15 +8,16 @@ const HOST = { id: 'host-1', display_name: 'Inês' };
 const DETAILS_LABEL = 'Anything we should know? (optional)';
 
 function renderSheet(user?: typeof HOST) {
-  const callbacks = { onClose: jest.fn(), onBlocked: jest.fn() };
+  const onClose = jest.fn();
   renderScreen(
-    <SafetySheet visible subject={{ type: 'review', id: 'review-1' }} user={user} {...callbacks} />,
+    <SafetySheet
+      visible
+      subject={{ type: 'review', id: 'review-1' }}
+      user={user}
+      onClose={onClose}
+    />,
   );
-  return callbacks;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  return { onClose };
 }
 
 async function chooseMenuRow(name: RegExp) {
@@ -76,11 +77,11 @@ it('keeps the details when sending fails', async () => {
 
 it('blocks the person after a confirmation', async () => {
   const calls = mockApi('put', '/blocked-users/:id');
-  const { onBlocked } = renderSheet(HOST);
+  const { onClose } = renderSheet(HOST);
 
   await chooseMenuRow(/Block Inês/);
   await pressButton('Block');
 
-  await waitFor(() => expect(onBlocked).toHaveBeenCalled());
+  await waitFor(() => expect(onClose).toHaveBeenCalled());
   expect(calls[0]?.params).toEqual({ id: 'host-1' });
 });

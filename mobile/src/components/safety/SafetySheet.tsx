@@ -17,11 +17,10 @@ interface SafetySheetProps {
   subject: ReportSubject;
   /** The person behind `subject`. Without one, the sheet opens on the report form. */
   user?: BlockTarget;
-  onBlocked?: () => void;
 }
 
 /** Lets the user report `subject`, and report or block the person behind it. */
-export function SafetySheet({ visible, onClose, subject, user, onBlocked }: SafetySheetProps) {
+export function SafetySheet({ visible, onClose, subject, user }: SafetySheetProps) {
   const { t } = useTranslation('safety');
   const [chosenStep, setChosenStep] = useState<Step | null>(null);
   const firstStep = user ? 'menu' : 'reportSubject';
@@ -68,14 +67,7 @@ export function SafetySheet({ visible, onClose, subject, user, onBlocked }: Safe
         title={t(`report.titles.${reportedSubject.type}`, { name })}
         subject={reportedSubject}
       />
-      {user && (
-        <BlockSheet
-          visible={step === 'block'}
-          onClose={closeSheets}
-          user={user}
-          onBlocked={onBlocked}
-        />
-      )}
+      {user && <BlockSheet visible={step === 'block'} onClose={closeSheets} user={user} />}
     </>
   );
 }

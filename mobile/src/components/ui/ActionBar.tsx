@@ -18,14 +18,14 @@ interface ActionBarProps extends PropsWithChildren {
 
 export function ActionBar({ note, offlineNote, className, children }: ActionBarProps) {
   const bottomClearance = useBottomClearance();
-  const showsOfflineNote = !useIsOnline() && Boolean(offlineNote);
+  const isOfflineNoteVisible = !useIsOnline() && Boolean(offlineNote);
   return (
     <View
       className={mergeClassNames('gap-3 border-t border-border bg-card px-5 pt-3', className)}
       style={{ paddingBottom: bottomClearance + spacing.rowGap }}
     >
       <OfflineNote message={offlineNote} />
-      {note && !showsOfflineNote ? (
+      {note && !isOfflineNoteVisible ? (
         <Text variant="caption" color="muted" className="text-center">
           {note}
         </Text>

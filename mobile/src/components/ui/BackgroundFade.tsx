@@ -10,15 +10,15 @@ interface BackgroundFadeProps {
   opacity: number;
 }
 
-/** Veils the content that runs under the status bar or the tab bar, to keep those readable. */
+/** Fades out the content that runs under the status bar or the tab bar, to keep those readable. */
 export function BackgroundFade({ edge, height, opacity }: BackgroundFadeProps) {
   const { colors } = useTheme();
-  const veil = withOpacity(colors.background, opacity);
-  const clear = withOpacity(colors.background, 0);
+  const edgeColor = withOpacity(colors.background, opacity);
+  const clearColor = withOpacity(colors.background, 0);
   return (
     <View className="pointer-events-none absolute inset-x-0" style={{ [edge]: 0, height }}>
       <LinearGradient
-        colors={edge === 'top' ? [veil, clear] : [clear, veil, veil]}
+        colors={edge === 'top' ? [edgeColor, clearColor] : [clearColor, edgeColor, edgeColor]}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -46,9 +46,9 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const { color, fill, disabledFill } = VARIANTS[variant];
-  const looksDisabled = disabled && !loading;
-  const contentColor = looksDisabled ? 'muted' : color;
-  const hasGradient = variant === 'primary' && !looksDisabled;
+  const hasDisabledStyle = disabled && !loading;
+  const contentColor = hasDisabledStyle ? 'muted' : color;
+  const hasGradient = variant === 'primary' && !hasDisabledStyle;
   return (
     <Touchable
       accessibilityLabel={label}
@@ -57,7 +57,7 @@ export function Button({
       className={mergeClassNames(
         'items-center justify-center rounded-full py-2',
         SIZE_CLASS_NAMES[size],
-        looksDisabled ? disabledFill : fill,
+        hasDisabledStyle ? disabledFill : fill,
         className,
       )}
       style={hasGradient ? shadows.primary : undefined}

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -42,7 +42,6 @@ interface BackButtonProps {
 /** Goes back, or to the first tab when a link opened this screen with nothing under it. */
 export function BackButton({ onBack, icon = ChevronLeft, label }: BackButtonProps) {
   const { t } = useTranslation('common');
-  const router = useRouter();
 
   function goBack() {
     if (router.canGoBack()) router.back();

@@ -19,7 +19,7 @@ import { TextField } from './TextField';
 const SEARCH_LIST_HEIGHT_RATIO = 0.6;
 const INITIAL_ROW_COUNT = 16;
 
-export interface SheetOption<Value> {
+interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

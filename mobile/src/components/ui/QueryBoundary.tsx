@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/use-is-online';
-import { ApiError } from '@/services/api-error';
+import { hasErrorStatus } from '@/services/api-error';
 
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -20,16 +20,12 @@ interface QueryFallbackProps {
   skeleton: ReactNode;
 }
 
-function isNotFound(error: Error | null): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
-
 /** What shows while `query` has no data: its skeleton, or the reason why it cannot load. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps) {
   const { t } = useTranslation('common');
   const isOnline = useIsOnline();
 
-  if (isNotFound(query.error)) {
+  if (hasErrorStatus(query.error, 404)) {
     return (
       <EmptyState
         illustration="search"
@@ -59,7 +55,7 @@ interface QueryBoundaryProps<Data> {
 
 /** Renders `children` with the data. Cached data outlasts a failed refetch, unless it was a 404. */
 export function QueryBoundary<Data>({ query, skeleton, children }: QueryBoundaryProps<Data>) {
-  if (query.data === undefined || isNotFound(query.error)) {
+  if (query.data === undefined || hasErrorStatus(query.error, 404)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return children(query.data);

@@ -25,7 +25,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
 }

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard, Modal } from 'react-native';
 
 import { toast } from '@/lib/toast';
-import { renderScreen } from '@/testing';
+import { pressButton, renderScreen } from '@/testing';
 
 import { Button, Calendar, FormTextField, OptionSheet, Sheet, Stepper, Text, TextField } from '.';
 
@@ -138,7 +138,7 @@ describe('Sheet', () => {
   it('opens only after the previous sheet has closed', async () => {
     renderScreen(<TwoSheets />);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Continue' }));
+    await pressButton('Continue');
 
     await screen.findByText('Second');
     expect(screen.queryByText('First')).toBeNull();

@@ -1,13 +1,12 @@
 import { router, Tabs } from 'expo-router';
 
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar';
-import { useStartRequest } from '@/hooks/use-start-request';
+import { startRequest } from '@/components/new-request/start-request';
 import { useBadges } from '@/services/badges';
 import { useRole } from '@/stores/role';
 
 export default function TabsLayout() {
   const role = useRole();
-  const startRequest = useStartRequest();
   const { data: counts } = useBadges();
   const badges = {
     inbox: counts?.new_request_count ?? 0,

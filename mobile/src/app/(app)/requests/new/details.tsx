@@ -1,1 +1,1 @@
-export { RequestDetailsScreen as default } from '@/components/new-request/RequestDetailsScreen';
+export { RequestFormScreen as default } from '@/components/new-request/RequestFormScreen';

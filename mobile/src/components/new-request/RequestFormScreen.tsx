@@ -81,6 +81,6 @@ function RestoredDetails() {
   );
 }
 
-export function RequestDetailsScreen() {
+export function RequestFormScreen() {
   return useIsRequestDraftRestored() ? <RestoredDetails /> : <Screen header={<DetailsHeader />} />;
 }
