@@ -61,13 +61,20 @@ def get_booking_time(place: Place, check_in: date) -> datetime:
 
 
 def create_past_stay(
-    place: Place, *, traveller: User, days_since_check_out: int, **request_fields: Any
+    place: Place,
+    *,
+    traveller: User,
+    days_since_check_out: int,
+    night_count: int = DEFAULT_NIGHT_COUNT,
+    **request_fields: Any,
 ) -> Booking:
     """Book a past stay, or with a negative `days_since_check_out` a current one."""
     check_out = get_local_date(place.time_zone) - timedelta(days=days_since_check_out)
-    check_in = check_out - timedelta(days=DEFAULT_NIGHT_COUNT)
+    check_in = check_out - timedelta(days=night_count)
     with time_machine.travel(get_booking_time(place, check_in)):
-        return book_stay(place, traveller=traveller, check_in=check_in, **request_fields)
+        return book_stay(
+            place, traveller=traveller, check_in=check_in, night_count=night_count, **request_fields
+        )
 
 
 def write_review(booking: Booking, *, author: User, stars: int, body: str) -> None:

@@ -2,13 +2,18 @@
 
 from datetime import date, timedelta
 
+import time_machine
+from django.utils import timezone
+
 from dev.server.scenarios import answer_request, book_stay, send_request_near
 from dev.server.seed.population import Population
+from staycall.accounts.models import User
 from staycall.bookings.services import cancel_booking
 from staycall.geo.time_zones import get_local_date
 from staycall.messaging.services import send_message
 from staycall.place_management.services.blocked_dates import update_blocked_dates
 from staycall.places.services import list_nights
+from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.services.answers import decline_offer
 from staycall.stay_requests.services.closing import cancel_request
 from staycall.stay_requests.transitions import ResponseAction
@@ -16,6 +21,11 @@ from staycall.stay_requests.transitions import ResponseAction
 
 def _get_future_date(day_count: int) -> date:
     return get_local_date("Europe/Lisbon") + timedelta(days=day_count)
+
+
+def _send_past_message(response: PlaceResponse, sender: User, body: str, minutes_ago: int) -> None:
+    with time_machine.travel(timezone.now() - timedelta(minutes=minutes_ago)):
+        send_message(sender=sender, response_id=response.id, body=body)
 
 
 def create_traveller_bookings(population: Population) -> None:
@@ -31,11 +41,8 @@ def create_traveller_bookings(population: Population) -> None:
     booking = book_stay(
         loft, traveller=traveller, check_in=_get_future_date(45), night_count=2, budget_minor=7000
     )
-    send_message(
-        sender=loft.host,
-        response_id=booking.response_id,
-        body="Thanks for booking, Maya! Tell me when your train gets in and I'll meet you.",
-    )
+    greeting = "Thanks for booking, Maya! Tell me when your train gets in and I’ll meet you."
+    _send_past_message(booking.response, loft.host, greeting, minutes_ago=1500)
 
 
 def create_traveller_offers(population: Population) -> None:
@@ -44,7 +51,7 @@ def create_traveller_offers(population: Population) -> None:
     apartment = population.host_places[0]
     places = population.lisbon_places
     request = send_request_near(
-        apartment,
+        places[10],
         traveller=traveller,
         check_in=_get_future_date(21),
         radius_km=5,
@@ -57,20 +64,21 @@ def create_traveller_offers(population: Population) -> None:
         response_id=answer_request(request, places[3], ResponseAction.COUNTER, 16000).id,
     )
     answer_request(request, places[2])
-    answer_request(request, places[5])
-    answer_request(request, places[6], ResponseAction.COUNTER, 9800)
+    answer_request(request, places[8])
+    answer_request(request, places[4], ResponseAction.COUNTER, 9800)
+    answer_request(request, places[21], ResponseAction.COUNTER, 11000)
     offer = answer_request(request, apartment, ResponseAction.COUNTER, 7800)
 
-    for sender, body in [
-        (traveller, "Is there a lift? We have two big suitcases."),
-        (apartment.host, "No lift, but it's only the second floor and I'll help carry them up."),
+    host = apartment.host
+    for sender, body, minutes_ago in [
+        (traveller, "Is there a lift? We have two big suitcases.", 52),
+        (host, "No lift, but it’s only the second floor and I’ll help carry them up.", 47),
+        (traveller, "Thank you! You can call me on 912 345 678", 45),
+        (host, "We can swap numbers once you book. I hope to see you soon!", 38),
     ]:
-        send_message(sender=sender, response_id=offer.id, body=body)
-    send_message(
-        sender=places[7].host,
-        response_id=request.responses.get(place=places[7]).id,
-        body="Hello! Would twin beds suit you, or do you need a double?",
-    )
+        _send_past_message(offer, sender, body, minutes_ago)
+    question = "Hello! Would twin beds suit you, or do you need a double?"
+    _send_past_message(request.responses.get(place=places[7]), places[7].host, question, 12)
 
 
 def create_host_inbox(population: Population) -> None:

@@ -86,7 +86,7 @@ PLACE_REVIEWS = [
     (5, "Spotless, bright and exactly as described. We walked everywhere from here."),
     (5, "Our host answered within minutes and left us a list of favourite places to eat."),
     (4, "A lovely place for the price. The stairs are steep, so pack light."),
-    (5, "The best night's sleep of our trip. We would book it again tomorrow."),
+    (5, "The best night’s sleep of our trip. We would book it again tomorrow."),
     (5, "Checking in was easy, and the view at sunset is worth the climb."),
     (4, "Comfortable and well equipped. The street is lively until about midnight."),
     (5, "It felt like staying with friends. Thank you for the pastries!"),

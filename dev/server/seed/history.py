@@ -8,19 +8,21 @@ from dev.server.seed import catalog
 from dev.server.seed.population import Population
 
 STAY_COUNT = 48
+TRAVELLER_STAY_INDEXES = {11, 30}
 
 
 def create_reviewed_stays(population: Population) -> None:
     """Create stays over the last ten months, oldest first, each reviewed by both sides."""
     generator = random.Random(2)
     places = [*population.host_places, *population.lisbon_places[:9], population.porto_places[0]]
-    guests = cycle([population.traveller, *population.guests[:6]])
+    guests = cycle(population.guests[:7])
     for index in range(STAY_COUNT):
         place = places[index % len(places)]
         booking = create_past_stay(
             place,
-            traveller=next(guests),
+            traveller=population.traveller if index in TRAVELLER_STAY_INDEXES else next(guests),
             days_since_check_out=20 + (STAY_COUNT - index) * 6,
+            night_count=generator.randint(2, 5),
             budget_minor=generator.randrange(6000, 13000, 500),
         )
         stars, body = catalog.PLACE_REVIEWS[index % len(catalog.PLACE_REVIEWS)]

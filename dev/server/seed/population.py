@@ -32,9 +32,7 @@ def create_population() -> Population:
     password_hash = make_password(logins.PASSWORD)
 
     def create_account(email: str, display_name: str) -> User:
-        user = User.objects.create(
-            email=email, password=password_hash, is_email_verified=True
-        )
+        user = User.objects.create(email=email, password=password_hash, is_email_verified=True)
         phone = f"+3519100001{User.objects.count() % 100:02d}"
         return update_profile(user=user, display_name=display_name, phone=phone, country="PT")
 
