@@ -22,13 +22,14 @@ function openBooking({ id }: BookingSummary) {
 
 /** A traveller's confirmed trip, picture first. */
 export function TripCard({ booking }: BookingCardProps) {
+  const { t } = useTranslation('common');
   return (
     <Card padded={false} onPress={() => openBooking(booking)}>
       <PlaceCover
         placeId={booking.place.id}
         placeType={booking.place.place_type}
         photoUrl={booking.place.cover_photo?.large_url}
-        className="h-36"
+        className="aspect-[7/3]"
       />
       <View className="absolute left-3 top-3">
         <BookingBadge booking={booking} />
@@ -38,7 +39,9 @@ export function TripCard({ booking }: BookingCardProps) {
           <Text variant="subheading" numberOfLines={2} className="shrink">
             {booking.place.name}
           </Text>
-          <Text variant="subheading">{formatMoney(booking.total_minor, booking)}</Text>
+          <Text variant="label">
+            {t('total', { amount: formatMoney(booking.total_minor, booking) })}
+          </Text>
         </View>
         <Text color="muted">{formatWeekdayRange(booking.check_in, booking.check_out)}</Text>
         <Text variant="caption" color="muted">
@@ -54,18 +57,18 @@ export function TripCard({ booking }: BookingCardProps) {
 }
 
 export function BookingCard({ booking }: BookingCardProps) {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'common']);
   const isHost = booking.role === 'host';
   const dates = formatDateRange(booking.check_in, booking.check_out);
   return (
     <Card onPress={() => openBooking(booking)} className="flex-row items-center gap-3 p-3">
-      <PlacePicture place={booking.place} className="h-20 w-20 rounded-tile" />
+      <PlacePicture place={booking.place} className="h-[76px] w-[76px] rounded-tile" />
       <View className="flex-1 gap-0.5 pr-1">
         <Text variant="label" numberOfLines={2}>
           {isHost ? booking.traveller.display_name : booking.place.name}
         </Text>
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {joinDetails(dates, isHost ? booking.place.name : booking.city_name)}
+          {isHost ? joinDetails(dates, booking.place.name) : joinDetails(booking.city_name, dates)}
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           {booking.allowed_actions.includes('review') ? (
@@ -73,8 +76,8 @@ export function BookingCard({ booking }: BookingCardProps) {
           ) : (
             <BookingBadge booking={booking} />
           )}
-          <Text variant="subheading" color={booking.state === 'cancelled' ? 'muted' : 'foreground'}>
-            {formatMoney(booking.total_minor, booking)}
+          <Text variant="label" color={booking.state === 'cancelled' ? 'muted' : 'foreground'}>
+            {t('common:total', { amount: formatMoney(booking.total_minor, booking) })}
           </Text>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
@@ -95,6 +96,20 @@ function ContactSection({ booking }: BookingProps) {
   );
 }
 
+function PlaceLink({ booking }: BookingProps) {
+  const { t } = useTranslation('bookings');
+  return (
+    <ListGroup>
+      <ListRow
+        icon={House}
+        title={t('detail.placeTitle')}
+        subtitle={t('detail.placeSubtitle')}
+        onPress={() => router.push(`/offers/${booking.response_id}`)}
+      />
+    </ListGroup>
+  );
+}
+
 function CancelSection({ booking }: BookingProps) {
   const { t } = useTranslation('bookings');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -178,6 +193,7 @@ export function BookingDetail({ booking, onRefresh }: BookingDetailProps) {
         ))}
         <ContactSection booking={booking} />
         <PriceCard booking={booking} />
+        {booking.role === 'traveller' && <PlaceLink booking={booking} />}
         <CancelSection booking={booking} />
       </View>
     </Screen>

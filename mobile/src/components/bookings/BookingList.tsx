@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
 import { ReviewPrompts } from '@/components/reviews/ReviewPrompts';
 import {
   EmptyState,
@@ -47,7 +48,8 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
   const currentStayCount = bookings.filter(isCurrentStay).length;
   const isConfirmed = group === 'confirmed';
   const promptedBookings = (isConfirmed && promptQuery.data) || [];
-  const ItemCard = role === 'traveller' && isConfirmed ? TripCard : BookingCard;
+  const showsPictureCards = role === 'traveller' && isConfirmed;
+  const ItemCard = showsPictureCards ? TripCard : BookingCard;
 
   function renderBooking(booking: BookingSummary, index: number) {
     const section = findSectionStart(index, currentStayCount);
@@ -72,7 +74,7 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
         header={promptedBookings.length > 0 && <ReviewPrompts bookings={promptedBookings} />}
         skeleton={
           <SkeletonList count={4}>
-            <RowSkeleton />
+            {showsPictureCards ? <PictureCardSkeleton /> : <RowSkeleton />}
           </SkeletonList>
         }
         empty={

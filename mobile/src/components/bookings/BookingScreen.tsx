@@ -1,7 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { BackHeader, QueryFallback, Screen, Skeleton, SkeletonList } from '@/components/ui';
+import {
+  BackHeader,
+  QueryFallback,
+  RowSkeleton,
+  Screen,
+  Skeleton,
+  SkeletonList,
+} from '@/components/ui';
 import { useBooking } from '@/services/bookings';
 
 import { BookingDetail } from './BookingDetail';
@@ -21,7 +28,8 @@ export function BookingScreen() {
             <Skeleton className="h-28 rounded-card" />
             <Skeleton className="h-7 w-2/3" />
             <Skeleton className="h-16 rounded-input" />
-            <Skeleton className="h-72 rounded-card" />
+            <RowSkeleton />
+            <RowSkeleton />
           </SkeletonList>
         }
       />

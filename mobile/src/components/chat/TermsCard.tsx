@@ -13,6 +13,8 @@ import { BookButton } from './BookButton';
 // Scaled with the text, so that large text moves the button to its own line and breaks no word.
 const MIN_TERMS_WIDTH = 144;
 const MAX_WIDTH_SCALE = 1.75;
+// Below this window width, the picture would wrap the price and the total.
+const MIN_WIDTH_FOR_PICTURE = 360;
 
 function getDetailPath({ booking, role, request, response }: Thread): Href {
   if (booking) return `/bookings/${booking.id}`;
@@ -44,7 +46,7 @@ function useTermsText({ booking, role, request, response }: Thread) {
 /** The offer or booking that the thread is about, with the user's next action on it. */
 export function TermsCard({ thread }: { thread: Thread }) {
   const { t } = useTranslation('chat');
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const { title, caption } = useTermsText(thread);
   const { place, booking, response, role } = thread;
   const openDetail = () => router.navigate(getDetailPath(thread));
@@ -52,12 +54,14 @@ export function TermsCard({ thread }: { thread: Thread }) {
   return (
     <Card className="mx-5 mb-2 mt-1 flex-row flex-wrap items-center justify-end gap-2 p-2.5">
       <Touchable
-        className="flex-1 flex-row items-center gap-3"
+        className="min-h-11 flex-1 flex-row items-center gap-3 pl-1.5"
         style={{ minWidth: MIN_TERMS_WIDTH * Math.min(fontScale, MAX_WIDTH_SCALE) }}
         accessibilityLabel={[place.name, title, caption].join(', ')}
         onPress={openDetail}
       >
-        <PlacePicture place={place} className="h-11 w-11 rounded-tile" />
+        {width >= MIN_WIDTH_FOR_PICTURE && (
+          <PlacePicture place={place} className="-ml-1.5 h-11 w-11 rounded-tile" />
+        )}
         <View className="flex-1">
           <Text variant="label">{title}</Text>
           <Text variant="caption" color="muted">

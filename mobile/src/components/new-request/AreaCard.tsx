@@ -16,11 +16,11 @@ export function AreaCard({ pin, cityName }: { pin: Coordinate; cityName: string 
   const subtitle = t('area.within', { distance });
   return (
     <Card
-      className="flex-row items-center gap-3 p-3 pr-4"
+      className="flex-row items-center gap-3 p-2.5 pr-4"
       accessibilityLabel={`${title}. ${subtitle}. ${t('area.edit')}`}
       onPress={() => router.dismissTo('/requests/new/map')}
     >
-      <MapThumbnail center={pin} className="size-14 rounded-tile" />
+      <MapThumbnail center={pin} className="size-12 rounded-tile" />
       <View className="flex-1">
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">

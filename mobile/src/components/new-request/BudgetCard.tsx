@@ -52,7 +52,7 @@ export function BudgetCard({ control, pin, pinCurrency }: BudgetCardProps) {
   const { t } = useTranslation('requestForm');
   const { field } = useController({ control, name: 'currency', rules: { deps: 'budget' } });
   return (
-    <Card className="pt-2">
+    <Card className="pb-3 pt-1">
       <View className="flex-row items-center gap-3">
         <Text variant="label" className="flex-1">
           {t('budget.label')}
@@ -60,7 +60,7 @@ export function BudgetCard({ control, pin, pinCurrency }: BudgetCardProps) {
         <CurrencyPicker value={field.value} pinCurrency={pinCurrency} onChange={field.onChange} />
       </View>
       <BudgetField control={control} />
-      <Divider className="my-3" />
+      <Divider className="my-2.5" />
       <PriceGuide pin={pin} currency={field.value} />
     </Card>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import {
   BackHeader,
+  Card,
   FormTextField,
   QueryFallback,
   RowSkeleton,
@@ -31,12 +32,21 @@ function DetailsHeader() {
 
 function DetailsSkeleton() {
   return (
-    <SkeletonList count={1}>
-      <View className="gap-3">
-        <RowSkeleton />
-        <Skeleton className="h-52 rounded-card" />
-        <Skeleton className="h-44 rounded-card" />
-      </View>
+    <SkeletonList>
+      <RowSkeleton />
+      <Card className="gap-6 pb-6">
+        <View className="flex-row gap-2">
+          <Skeleton className="h-16 flex-1 rounded-input" />
+          <Skeleton className="h-16 flex-1 rounded-input" />
+        </View>
+        <Skeleton className="h-6 w-full" />
+        <Skeleton className="h-6 w-full" />
+      </Card>
+      <Card className="gap-4">
+        <Skeleton className="h-4 w-1/2" />
+        <Skeleton className="h-10 w-1/3" />
+        <Skeleton className="h-3 w-3/4" />
+      </Card>
     </SkeletonList>
   );
 }

@@ -71,6 +71,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
         <DateTile
           label={t('common:checkIn')}
           value={start ? formatWeekdayDate(start) : t('dates.add')}
+          valueColor={start ? 'foreground' : 'accent'}
           onPress={openSheet}
         />
         <DateTile
@@ -80,6 +81,7 @@ function DatesField({ control, pinDetails }: StayCardProps) {
               : t('common:checkOut')
           }
           value={end ? formatWeekdayDate(end) : t('dates.add')}
+          valueColor={end ? 'foreground' : 'accent'}
           onPress={openSheet}
         />
       </View>

@@ -29,7 +29,7 @@ import { OfferFacts } from './OfferFacts';
 // Each price tag is a native view, and a map with many more of them stutters.
 const MAX_PRICE_TAGS = 100;
 const MIN_CAMERA_RADIUS_KM = 1;
-const SELECTED_CARD_HEIGHT = 192;
+const SELECTED_CARD_HEIGHT = 208;
 
 function getOfferCoordinate({ place }: Offer) {
   return { lat: place.approximate_lat, lng: place.approximate_lng };
@@ -44,14 +44,14 @@ function fitCamera(request: StayRequest, offers: Offer[]) {
 
 function SelectedOfferCard({ offer, request }: OfferProps) {
   return (
-    <Card onPress={() => router.push(`/offers/${offer.id}`)} className="gap-3">
-      <View className="flex-row items-center justify-between gap-3">
-        <PlacePicture place={offer.place} className="h-12 w-20 rounded-tile" />
-        <View className="shrink">
-          <OfferBadge offer={offer} request={request} />
-        </View>
+    <Card onPress={() => router.push(`/offers/${offer.id}`)} padded={false}>
+      <PlacePicture place={offer.place} className="aspect-[7/2]" />
+      <View className="px-4 py-3">
+        <OfferFacts offer={offer} request={request} />
       </View>
-      <OfferFacts offer={offer} request={request} />
+      <View className="absolute inset-x-3 top-3">
+        <OfferBadge offer={offer} request={request} />
+      </View>
     </Card>
   );
 }
@@ -78,7 +78,6 @@ function OfferMap({ request, offers }: { request: StayRequest; offers: Offer[] }
         accessibilityLabel={t('map.title')}
         camera={camera}
         pin={camera.center}
-        radiusKm={request.radius_km}
         priceTags={priceTags}
         selectedTagId={selectedOffer?.id}
         onTagPress={setSelectedId}

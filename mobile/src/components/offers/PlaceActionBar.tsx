@@ -50,7 +50,7 @@ export function PlaceActionBar({ response, onBook }: PlaceActionBarProps) {
       <ActionBar>
         <Button
           label={t('place.viewBooking')}
-          onPress={() => router.push(`/bookings/${bookingId}`)}
+          onPress={() => router.dismissTo(`/bookings/${bookingId}`)}
         />
       </ActionBar>
     );

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { SafetySheet } from '@/components/safety/SafetySheet';
 import { Avatar, Card, IconButton, Stars, Text } from '@/components/ui';
 import { formatMonthYear } from '@/lib/instants';
-import { joinDetails } from '@/lib/text';
 import { useCurrentUser } from '@/services/me';
 import type { Review } from '@/services/reviews';
 
@@ -14,7 +13,7 @@ interface ReviewCardProps extends PropsWithChildren {
   review: Review;
   /** Replaces the author's name. */
   title?: string;
-  /** Shown before the month. */
+  /** Shown under the title. */
   context?: string;
 }
 
@@ -49,13 +48,20 @@ export function ReviewCard({ review, title, context, children }: ReviewCardProps
           <Text variant="label" numberOfLines={2}>
             {title ?? review.author_name}
           </Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(context, formatMonthYear(review.written_at))}
-          </Text>
+          {context ? (
+            <Text variant="caption" color="muted">
+              {context}
+            </Text>
+          ) : null}
         </View>
         {review.author_id !== user?.id && <ReportButton review={review} />}
       </View>
-      <Stars value={review.stars} size={16} />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Stars value={review.stars} size={16} />
+        <Text variant="caption" color="muted">
+          {formatMonthYear(review.written_at)}
+        </Text>
+      </View>
       {review.body ? <Text>{review.body}</Text> : null}
       {children}
     </Card>

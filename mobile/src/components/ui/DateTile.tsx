@@ -2,12 +2,13 @@ import { View } from 'react-native';
 
 import { mergeClassNames } from '@/lib/class-names';
 
-import { Text } from './Text';
+import { Text, type TextColor } from './Text';
 import { Touchable } from './Touchable';
 
 interface DateTileProps {
   label: string;
   value: string;
+  valueColor?: TextColor;
   onPress?: () => void;
   /** The tile's own fill: `inset` on a card, `card` on the screen background. */
   surface?: 'inset' | 'card';
@@ -15,7 +16,14 @@ interface DateTileProps {
 }
 
 /** A labelled value that shares a row equally with its siblings. */
-export function DateTile({ label, value, onPress, surface = 'inset', className }: DateTileProps) {
+export function DateTile({
+  label,
+  value,
+  valueColor,
+  onPress,
+  surface = 'inset',
+  className,
+}: DateTileProps) {
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -30,7 +38,9 @@ export function DateTile({ label, value, onPress, surface = 'inset', className }
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text variant="subheading">{value}</Text>
+      <Text variant="subheading" color={valueColor}>
+        {value}
+      </Text>
     </Container>
   );
 }

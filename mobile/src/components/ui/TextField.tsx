@@ -4,6 +4,8 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { formatCount } from '@/lib/text';
+
 import { Field, getFieldBoxClassName, useInputAppearance, type FieldSurface } from './Field';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
@@ -47,7 +49,14 @@ export function TextField({
       label={hideLabel ? undefined : label}
       error={error}
       hint={hint}
-      counter={showCounter ? t('field.counter', { length: value.length, maxLength }) : undefined}
+      counter={
+        showCounter && maxLength
+          ? t('field.counter', {
+              length: formatCount(value.length),
+              maxLength: formatCount(maxLength),
+            })
+          : undefined
+      }
       className={className}
     >
       <View className={getFieldBoxClassName({ surface, isFocused, hasError: Boolean(error) })}>
