@@ -3,7 +3,9 @@
 from config.settings.environment import env
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": ["knox.auth.TokenAuthentication"],
+    "DEFAULT_AUTHENTICATION_CLASSES": [
+        "staycall.accounts.authentication.BearerTokenAuthentication"
+    ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["staycall.core.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
@@ -17,8 +19,8 @@ REST_FRAMEWORK = {
 }
 
 DRF_STANDARDIZED_ERRORS = {
-    "EXCEPTION_FORMATTER_CLASS": "staycall.core.error_format.EncodableExceptionFormatter",
-    "EXCEPTION_HANDLER_CLASS": "staycall.core.outages.DatabaseOutageExceptionHandler",
+    "EXCEPTION_FORMATTER_CLASS": "staycall.core.exception_handling.EncodableExceptionFormatter",
+    "EXCEPTION_HANDLER_CLASS": "staycall.core.exception_handling.DatabaseOutageExceptionHandler",
 }
 
 SPECTACULAR_SETTINGS = {
@@ -34,8 +36,10 @@ SPECTACULAR_SETTINGS = {
         "BookingActionEnum": "staycall.bookings.serializers.BookingAction",
         "BookingStateEnum": "staycall.bookings.models.BookingState",
         "DevicePlatformEnum": "staycall.notifications.models.DevicePlatform",
+        "FeedErrorCodeEnum": "staycall.places.models.FeedErrorCode",
         "NotificationKindEnum": "staycall.notifications.models.NotificationKind",
         "PlaceTypeEnum": "staycall.places.models.PlaceType",
+        "ReportReasonEnum": "staycall.moderation.models.ReportReason",
         "RequestActionEnum": "staycall.stay_requests.serializers.requests.RequestAction",
         "RequestStateEnum": "staycall.stay_requests.models.RequestState",
         "ResponseActionEnum": "staycall.stay_requests.transitions.ResponseAction",

@@ -2,6 +2,9 @@ from typing import Any
 
 from rest_framework import serializers
 
+# The columns that PublicUserSerializer reads. A list loads no others.
+PUBLIC_USER_FIELDS = ("display_name", "rating_avg", "rating_count")
+
 
 class PublicUserSerializer(serializers.Serializer[Any]):
     """All that one user sees of another without a confirmed booking."""

@@ -49,6 +49,11 @@ class Booking(UuidModel):
     cancelled_at = models.DateTimeField(null=True, blank=True)
     cancelled_by = models.TextField(choices=Role, null=True, blank=True)  # noqa: DJ001
     cancellation_reason = models.TextField(blank=True)
+    # The party's size and the place's approximate position, so that the price guide needs no join.
+    guest_count = models.PositiveSmallIntegerField()
+    unit_x = models.FloatField()
+    unit_y = models.FloatField()
+    unit_z = models.FloatField()
 
     objects = BookingQuerySet.as_manager()
 
@@ -56,6 +61,12 @@ class Booking(UuidModel):
         indexes = (
             models.Index(name="booking_by_traveller", fields=["traveller", "check_in"]),
             models.Index(name="booking_by_host", fields=["host", "check_in"]),
+            models.Index(
+                name="booking_price_guide",
+                fields=["guest_count", "unit_z", "unit_x", "unit_y"],
+                include=["currency", "created_at", "nightly_minor", "host"],
+                condition=~Q(state=BookingState.CANCELLED),
+            ),
             models.Index(name="booking_by_review_deadline", fields=["reviews_close_at"]),
             models.Index(
                 name="booking_confirmed_by_end",

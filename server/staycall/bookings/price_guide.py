@@ -4,12 +4,11 @@ import statistics
 from dataclasses import dataclass
 from datetime import timedelta
 
-from django.db.models import F
 from django.utils import timezone
 
 from staycall.bookings.models import Booking, BookingState
 from staycall.core.money import get_currency_exponent
-from staycall.stay_requests.matching import filter_places_in_radius
+from staycall.stay_requests.matching import build_circle_condition
 
 # With fewer, the range would be unreliable and could disclose one host's prices.
 MIN_BOOKING_COUNT = 10
@@ -31,9 +30,8 @@ def find_price_range(
 ) -> PriceRange | None:
     """Return the quartiles of the latest nightly prices for this party size, in whole units."""
     sample = list(
-        Booking.objects.alias(guest_count=F("request__adults") + F("request__children"))
-        .filter(
-            place__in=filter_places_in_radius(lat=lat, lng=lng, radius_km=radius_km),
+        Booking.objects.filter(
+            build_circle_condition(lat=lat, lng=lng, radius_km=radius_km),
             guest_count=adults + children,
             currency=currency,
             created_at__gte=timezone.now() - MAX_BOOKING_AGE,

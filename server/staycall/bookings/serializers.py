@@ -89,8 +89,9 @@ class BookingSummarySerializer(serializers.Serializer[Any]):
             return [BookingAction.CANCEL]
         if booking.state == BookingState.CANCELLED and self.get_role(booking) == Role.TRAVELLER:
             return [BookingAction.REPOST]
-        has_reviewed = any(review.author_id == self.viewer.id for review in booking.reviews.all())
-        if is_open_for_reviews(booking) and not has_reviewed:
+        if is_open_for_reviews(booking) and all(
+            review.author_id != self.viewer.id for review in booking.reviews.all()
+        ):
             return [BookingAction.REVIEW]
         return []
 

@@ -11,6 +11,7 @@ from staycall.bookings.models import REVIEW_PERIOD, Booking, BookingState
 from staycall.core.database import lock_rows
 from staycall.core.errors import ConflictError, LimitExceededError
 from staycall.core.masking import mask_contacts
+from staycall.geo.distance import calculate_unit_vector
 from staycall.geo.time_zones import get_start_of_day
 from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
@@ -63,7 +64,8 @@ def create_booking(*, traveller: User, response_id: UUID) -> Booking:
 
     response.state = ResponseState.BOOKED
     response.save(update_fields=["state"])
-    booking = _insert_booking(response=response, place=place)
+    booking = build_booking(response=response, place=place)
+    booking.save(force_insert=True)
     replace_blocked_dates(place=place, added=_build_blocked_dates(booking, BlockReason.BOOKING))
     schedule_place_recheck(place_ids=[place.id])
     publish_event(EventKind.BOOKING_CREATED, booking_id=booking.id)
@@ -85,9 +87,11 @@ def _enforce_booking_limit(traveller: User) -> None:
         )
 
 
-def _insert_booking(*, response: PlaceResponse, place: Place) -> Booking:
+def build_booking(*, response: PlaceResponse, place: Place) -> Booking:
+    """Return the unsaved booking of `response`."""
     request = response.request
-    return Booking.objects.create(
+    unit_x, unit_y, unit_z = calculate_unit_vector(place.approximate_lat, place.approximate_lng)
+    return Booking(
         request=request,
         response=response,
         place=place,
@@ -102,6 +106,10 @@ def _insert_booking(*, response: PlaceResponse, place: Place) -> Booking:
         reviews_open_at=get_start_of_day(request.check_out, place.time_zone),
         completes_at=get_start_of_day(request.check_out + timedelta(days=1), place.time_zone),
         reviews_close_at=get_start_of_day(request.check_out + REVIEW_PERIOD, place.time_zone),
+        guest_count=request.adults + request.children,
+        unit_x=unit_x,
+        unit_y=unit_y,
+        unit_z=unit_z,
     )
 
 

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, QuerySet, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
 from staycall.bookings.models import Booking
 from staycall.bookings.selectors import list_bookings
 from staycall.bookings.serializers import (
@@ -17,24 +18,20 @@ from staycall.bookings.serializers import (
     ReviewPromptQuerySerializer,
 )
 from staycall.bookings.services import cancel_booking, create_booking
+from staycall.core.database import select_related_fields
 from staycall.core.serializers import validate_input
-from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
+from staycall.places.selectors import load_cover_photos
 from staycall.reviews.models import Review
-from staycall.reviews.selectors import filter_awaiting_review
-
-
-def _load_summary_relations(bookings: QuerySet[Booking]) -> QuerySet[Booking]:
-    return bookings.select_related("place", "request", "traveller").prefetch_related(
-        prefetch_visible_photos("place__photos")
-    )
+from staycall.reviews.selectors import filter_awaiting_review, is_open_for_reviews
 
 
 def _render_booking(
     request: AuthenticatedRequest, booking_id: UUID, status_code: int = status.HTTP_200_OK
 ) -> Response:
     bookings = (
-        _load_summary_relations(Booking.objects.filter_participant(request.user))
-        .select_related("host")
+        Booking.objects.filter_participant(request.user)
+        .select_related("place", "request", "traveller", "host")
         .prefetch_related(
             Prefetch("reviews", Review.objects.select_related("author", "recipient", "place"))
         )
@@ -45,7 +42,16 @@ def _render_booking(
 
 class BookingPageView(AuthenticatedView):
     def render_bookings(self, bookings: QuerySet[Booking]) -> Response:
-        page = self.get_page(_load_summary_relations(bookings).prefetch_related("reviews"))
+        page = self.get_page(
+            select_related_fields(
+                bookings,
+                place=[*PLACE_REFERENCE_FIELDS, "city_name"],
+                request=["adults", "children"],
+                traveller=PUBLIC_USER_FIELDS,
+            )
+        )
+        load_cover_photos([booking.place for booking in page])
+        prefetch_related_objects(list(filter(is_open_for_reviews, page)), "reviews")
         return self.render_page(page, BookingSummarySerializer)
 
 

@@ -1,5 +1,6 @@
 """PostgreSQL features that Django's ORM lacks."""
 
+from collections.abc import Iterable
 from typing import Any, TypeVar
 
 from django.contrib.postgres.fields import DateRangeField
@@ -41,6 +42,20 @@ class DateRangeUnion(Aggregate):
 
 
 EMPTY_DATE_RANGES = Value("{}", output_field=DateMultiRangeField())
+
+
+def select_related_fields(
+    queryset: QuerySet[ModelT], **fields_by_relation: Iterable[str]
+) -> QuerySet[ModelT]:
+    """Like `select_related`, but load only the named fields of each relation.
+
+    Reading any other field of a related row costs a query.
+    """
+    own_fields = [field.name for field in queryset.model._meta.concrete_fields]
+    related_fields = [
+        f"{relation}__{name}" for relation, names in fields_by_relation.items() for name in names
+    ]
+    return queryset.select_related(*fields_by_relation).only(*own_fields, *related_fields)
 
 
 def lock_rows(queryset: QuerySet[ModelT]) -> list[ModelT]:

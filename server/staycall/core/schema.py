@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from drf_spectacular.contrib.knox_auth_token import KnoxTokenScheme
 from drf_spectacular.extensions import OpenApiSerializerFieldExtension
 from drf_spectacular.openapi import AutoSchema
 from rest_framework import serializers
@@ -28,6 +29,10 @@ class ErrorAwareSchema(AutoSchema):
                 "content": {"application/json": {"schema": error.ref}},
             },
         }
+
+
+class BearerTokenScheme(KnoxTokenScheme):
+    target_class = "staycall.accounts.authentication.BearerTokenAuthentication"
 
 
 class LocalTimeFieldExtension(OpenApiSerializerFieldExtension):

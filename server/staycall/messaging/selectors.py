@@ -1,11 +1,18 @@
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from django.db.models import Count, Q, QuerySet
 
 from staycall.accounts.models import Role, User
-from staycall.messaging.models import UNREAD_BY_HOST, UNREAD_BY_TRAVELLER, Message, Thread
-from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
+from staycall.core.database import select_related_fields
+from staycall.messaging.models import (
+    UNREAD_BY_HOST,
+    UNREAD_BY_TRAVELLER,
+    Message,
+    Thread,
+)
+from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
 from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors.responses import filter_accessible_responses
 
@@ -19,12 +26,14 @@ def filter_thread_responses(user: User) -> QuerySet[PlaceResponse]:
 
 def list_threads(user: User, role: Role) -> QuerySet[Thread]:
     threads = Thread.objects.filter(Q(host=user) if role == Role.HOST else Q(traveller=user))
-    return (
-        threads.select_related(
-            "traveller", "last_message", "response__request", "response__place", "response__booking"
-        )
-        .prefetch_related(prefetch_visible_photos("response__place__photos"))
-        .order_by("-last_message_at", "-id")
+    return select_related_fields(
+        threads.order_by("-last_message_at", "-id"),
+        traveller=PUBLIC_USER_FIELDS,
+        last_message=["sender", "body", "created_at"],
+        response=["state"],
+        response__request=["state", "expires_at", "check_in", "check_out"],
+        response__place=PLACE_REFERENCE_FIELDS,
+        response__booking=["response", "state", "completes_at"],
     )
 
 
@@ -42,9 +51,15 @@ def filter_received_messages(user: User) -> QuerySet[Message]:
     return Message.objects.filter(thread__in=filter_user_threads(user)).exclude(sender=user)
 
 
-def get_unread_counts(user: User, response_ids: Iterable[UUID]) -> dict[UUID, int]:
+def list_threaded_ids(responses: Collection[PlaceResponse]) -> list[UUID]:
+    return [response.id for response in responses if response.has_thread]
+
+
+def get_unread_counts(user: User, response_ids: Collection[UUID]) -> dict[UUID, int]:
     """Map each of `response_ids` that has messages unread by `user` to their number."""
-    threads = _filter_unread_threads(user).filter(response_id__in=list(response_ids))
+    if not response_ids:
+        return {}
+    threads = _filter_unread_threads(user).filter(response_id__in=response_ids)
     return {
         thread.response_id: thread.count_unread(
             Role.HOST if thread.host_id == user.id else Role.TRAVELLER

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -9,50 +10,65 @@ from rest_framework.response import Response
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.accounts.models import Role
 from staycall.core.pagination import KeysetPagination
+from staycall.core.rate_limits import RateLimit
 from staycall.core.serializers import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key, validate_input
-from staycall.messaging import selectors, serializers, services
 from staycall.messaging.rules import has_confirmed_booking
-from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.messaging.selectors import filter_thread_responses, list_messages, list_threads
+from staycall.messaging.serializers import (
+    MessageInputSerializer,
+    MessageQuerySerializer,
+    MessageSerializer,
+    ReadPositionInputSerializer,
+    ThreadDetailSerializer,
+    ThreadQuerySerializer,
+    ThreadSummarySerializer,
+)
+from staycall.messaging.services import mark_thread_read, send_message
+from staycall.places.selectors import load_cover_photos
+
+MESSAGE_LIMIT = RateLimit(
+    code="message_limit",
+    max_count=60,
+    window=timedelta(minutes=1),
+    message="You can send 60 messages a minute. Wait a moment and try again.",
+)
 
 
 class ThreadListView(AuthenticatedView):
     @extend_schema(
         operation_id="list_threads",
-        parameters=[serializers.ThreadQuerySerializer],
-        responses=serializers.ThreadSummarySerializer(many=True),
+        parameters=[ThreadQuerySerializer],
+        responses=ThreadSummarySerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Your threads in one role, the latest message first."""
-        role = Role(validate_input(serializers.ThreadQuerySerializer, request.query_params)["role"])
-        page = self.get_page(selectors.list_threads(request.user, role))
-        return self.render_page(page, serializers.ThreadSummarySerializer, role=role)
+        role = Role(validate_input(ThreadQuerySerializer, request.query_params)["role"])
+        page = self.get_page(list_threads(request.user, role))
+        load_cover_photos([thread.response.place for thread in page])
+        return self.render_page(page, ThreadSummarySerializer, role=role)
 
 
 class ThreadDetailView(AuthenticatedView):
-    @extend_schema(operation_id="get_thread", responses=serializers.ThreadDetailSerializer)
+    @extend_schema(operation_id="get_thread", responses=ThreadDetailSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        responses = (
-            selectors.filter_thread_responses(request.user)
-            .select_related("place")
-            .prefetch_related(prefetch_visible_photos("place__photos"))
-        )
+        responses = filter_thread_responses(request.user).select_related("place")
         response = get_object_or_404(responses, id=id)
         role = response.get_role(request.user)
         unread_count = response.thread.count_unread(role) if response.has_thread else 0
         context = {"request": request, "unread_counts": {response.id: unread_count}}
-        return Response(serializers.ThreadDetailSerializer(response, context=context).data)
+        return Response(ThreadDetailSerializer(response, context=context).data)
 
 
 class ThreadReadView(AuthenticatedView):
     @extend_schema(
         operation_id="mark_thread_read",
-        request=serializers.ReadPositionSerializer,
+        request=ReadPositionInputSerializer,
         responses={204: None},
     )
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        response = get_object_or_404(selectors.filter_thread_responses(request.user), id=id)
-        data = validate_input(serializers.ReadPositionSerializer, request.data)
-        services.mark_thread_read(reader=request.user, response=response, sequence=data["sequence"])
+        response = get_object_or_404(filter_thread_responses(request.user), id=id)
+        data = validate_input(ReadPositionInputSerializer, request.data)
+        mark_thread_read(reader=request.user, response=response, sequence=data["sequence"])
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -75,29 +91,29 @@ class MessageListView(AuthenticatedView):
 
     @extend_schema(
         operation_id="list_messages",
-        parameters=[serializers.MessageQuerySerializer],
-        responses=serializers.MessageSerializer(many=True),
+        parameters=[MessageQuerySerializer],
+        responses=MessageSerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """A thread's messages, newest first. `next` leads to older ones."""
-        response = get_object_or_404(selectors.filter_thread_responses(request.user), id=id)
-        query = validate_input(serializers.MessageQuerySerializer, request.query_params)
-        page = self.get_page(selectors.list_messages(response, **query))
+        response = get_object_or_404(filter_thread_responses(request.user), id=id)
+        query = validate_input(MessageQuerySerializer, request.query_params)
+        page = self.get_page(list_messages(response, **query))
         visibility = {"are_contacts_visible": has_confirmed_booking(response)}
-        rendered_page = self.render_page(page, serializers.MessageSerializer, **visibility)
+        rendered_page = self.render_page(page, MessageSerializer, **visibility)
         return Response({**rendered_page.data, **visibility})
 
     @extend_schema(
         operation_id="send_message",
         parameters=[IDEMPOTENCY_KEY_PARAMETER],
-        request=serializers.MessageInputSerializer,
-        responses={201: serializers.MessageSerializer},
+        request=MessageInputSerializer,
+        responses={201: MessageSerializer},
     )
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Phone numbers and e-mail addresses are masked unless a booking is confirmed."""
-        services.MESSAGE_RATE_LIMIT.consume(request.user.id)
-        data = validate_input(serializers.MessageInputSerializer, request.data)
-        message = services.send_message(
+        MESSAGE_LIMIT.consume(request.user.id)
+        data = validate_input(MessageInputSerializer, request.data)
+        message = send_message(
             sender=request.user,
             response_id=id,
             body=data["body"],
@@ -105,5 +121,5 @@ class MessageListView(AuthenticatedView):
         )
         are_contacts_visible = has_confirmed_booking(message.thread.response)
         context = {"request": request, "are_contacts_visible": are_contacts_visible}
-        serializer = serializers.MessageSerializer(message, context=context)
+        serializer = MessageSerializer(message, context=context)
         return Response(serializer.data, status=status.HTTP_201_CREATED)

@@ -9,16 +9,18 @@ import json
 import logging
 from collections.abc import Coroutine
 from typing import Any
+from uuid import UUID
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from django.utils import timezone
-from knox.auth import TokenAuthentication
 from knox.models import AuthToken
 from rest_framework import serializers
 from rest_framework.exceptions import APIException
 
+from staycall.accounts.authentication import BearerTokenAuthentication
 from staycall.core.serializers import validate_input
+from staycall.notifications.presence import record_presence
 from staycall.notifications.socket_events import get_user_group_name
 
 logger = logging.getLogger(__name__)
@@ -43,7 +45,8 @@ class AuthenticationFrameSerializer(serializers.Serializer[Any]):
 def authenticate_frame(text: str) -> AuthToken | None:
     try:
         frame = validate_input(AuthenticationFrameSerializer, json.loads(text))
-        _user, auth_token = TokenAuthentication().authenticate_credentials(frame["token"].encode())
+        token = frame["token"].encode()
+        _user, auth_token = BearerTokenAuthentication().authenticate_credentials(token)
     except (APIException, RecursionError, ValueError):
         return None
     return auth_token
@@ -58,6 +61,7 @@ def is_token_valid(digest: str) -> bool:
 class EventConsumer(AsyncJsonWebsocketConsumer):
     """Forwards a user's events. It holds a database connection only while it checks the token."""
 
+    user_id: UUID
     token_digest = ""
     group_name = ""
     is_closed = False
@@ -91,6 +95,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
             return
 
         self.token_digest = auth_token.digest
+        self.user_id = auth_token.user_id
         self.group_name = get_user_group_name(auth_token.user_id)
         await self.renew_subscription()
         await self.send_json({"type": "ready"})
@@ -106,6 +111,7 @@ class EventConsumer(AsyncJsonWebsocketConsumer):
 
     async def renew_subscription(self) -> None:
         """Join the user's group, whose membership expires."""
+        await database_sync_to_async(record_presence)(self.user_id)
         await self.channel_layer.group_add(self.group_name, self.channel_name)
         # Checked after joining, because a sign-out just before sent its message to no one.
         await self.check_token()

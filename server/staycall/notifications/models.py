@@ -94,6 +94,16 @@ class NotificationPreferences(models.Model):
         return f"Preferences of {self.user_id}"
 
 
+class Presence(models.Model):
+    """When one of a user's sockets was last known to be open."""
+
+    user = models.OneToOneField(User, models.CASCADE, primary_key=True, related_name="+")
+    seen_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Presence of {self.user_id}"
+
+
 class DevicePlatform(models.TextChoices):
     IOS = "ios"
     ANDROID = "android"

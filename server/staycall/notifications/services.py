@@ -11,7 +11,12 @@ from rest_framework.exceptions import AuthenticationFailed
 from staycall.accounts.models import User
 from staycall.core.database import lock_rows
 from staycall.core.errors import FieldError
-from staycall.notifications.models import DeviceToken, Notification, NotificationPreferences, Presence
+from staycall.notifications.models import (
+    DeviceToken,
+    Notification,
+    NotificationPreferences,
+    Presence,
+)
 
 NOTIFICATION_RETENTION = timedelta(days=90)
 DELETION_BATCH_SIZE = 10_000

@@ -2,15 +2,13 @@ from datetime import date, timedelta
 from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Q, QuerySet
-from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from staycall.accounts.models import User
 from staycall.bookings.models import Booking
-from staycall.core.database import lock_rows
+from staycall.core.database import order_for_locking
 from staycall.geo.time_zones import get_local_date
 from staycall.places.models import CALENDAR_HORIZON_DAYS, BlockedDate, Place
-from staycall.places.public_serializers import prefetch_visible_photos
 
 
 def filter_own_places(host: User) -> QuerySet[Place]:
@@ -22,20 +20,13 @@ def get_own_place(host: User, place_id: UUID) -> Place:
 
 
 def lock_own_place(host: User, place_id: UUID) -> Place:
-    places = lock_rows(filter_own_places(host).filter(id=place_id))
-    if not places:
-        raise Http404
-    return places[0]
+    return get_object_or_404(order_for_locking(filter_own_places(host)), id=place_id)
 
 
 def get_place_for_editing(host: User, place_id: UUID) -> Place:
-    """Return the place with `visible_photos` and `has_confirmed_booking`."""
+    """Return the place with `has_confirmed_booking`."""
     confirmed_bookings = Booking.objects.filter_confirmed().filter(place=OuterRef("id"))
-    places = (
-        filter_own_places(host)
-        .annotate(has_confirmed_booking=Exists(confirmed_bookings))
-        .prefetch_related(prefetch_visible_photos("photos"))
-    )
+    places = filter_own_places(host).annotate(has_confirmed_booking=Exists(confirmed_bookings))
     return get_object_or_404(places, id=place_id)
 
 
@@ -52,10 +43,8 @@ def search_own_places(
         )
     if active is not None:
         places = places.filter(active=active)
-    return (
-        places.defer("description", "arrival_instructions", "blocked_date_ranges")
-        .prefetch_related(prefetch_visible_photos("photos"))
-        .order_by("-created_at", "-id")
+    return places.defer("description", "arrival_instructions", "blocked_date_ranges").order_by(
+        "-created_at", "-id"
     )
 
 

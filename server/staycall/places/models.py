@@ -5,6 +5,7 @@ from django.contrib.postgres.functions import RandomUUID
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
+from django.utils.functional import cached_property
 
 from staycall.accounts.models import User
 from staycall.core.database import EMPTY_DATE_RANGES, DateMultiRangeField
@@ -68,12 +69,10 @@ class Place(PositionedModel, RatedModel):
     # The upcoming BlockedDate rows, copied here so that reach is an index-only scan.
     blocked_date_ranges = DateMultiRangeField(db_default=EMPTY_DATE_RANGES, editable=False)
     calendar_export_token = models.UUIDField(db_default=RandomUUID(), editable=False)
+    idempotency_key = models.TextField(null=True, blank=True)  # noqa: DJ001
     created_at = models.DateTimeField(default=timezone.now)
     hidden_at = models.DateTimeField(null=True, blank=True, help_text="Set by staff.")
     deleted_at = models.DateTimeField(null=True, blank=True)
-
-    # Set by `prefetch_visible_photos`.
-    visible_photos: list["PlacePhoto"]
 
     class Meta:
         indexes = (
@@ -86,6 +85,11 @@ class Place(PositionedModel, RatedModel):
             models.Index(name="place_by_host", fields=["host", "created_at", "id"]),
         )
         constraints = (
+            models.UniqueConstraint(
+                name="place_idempotency_key_unique",
+                fields=["host", "idempotency_key"],
+                condition=Q(idempotency_key__isnull=False),
+            ),
             models.CheckConstraint(
                 name="place_inactive_when_removed",
                 condition=Q(active=False) | Q(hidden_at__isnull=True, deleted_at__isnull=True),
@@ -94,6 +98,15 @@ class Place(PositionedModel, RatedModel):
 
     def __str__(self) -> str:
         return self.name
+
+    @cached_property
+    def visible_photos(self) -> list["PlacePhoto"]:
+        return list(self.photos.filter(hidden_at=None))
+
+    @cached_property
+    def cover_photo(self) -> "PlacePhoto | None":
+        """The first visible photo. For a list of places, call `load_cover_photos` beforehand."""
+        return next(iter(self.visible_photos), None)
 
 
 class PlacePhoto(UuidModel):

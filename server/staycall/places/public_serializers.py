@@ -1,23 +1,41 @@
 """What a user other than the host sees of a place. No field here holds private data."""
 
+from functools import cached_property
 from typing import Any
 
-from django.db.models import Prefetch
-from drf_spectacular.utils import extend_schema_field
+from django.conf import settings
 from rest_framework import serializers
 
-from staycall.places.models import Amenity, Place, PlacePhoto, PlaceType
+from staycall.places.models import Amenity, PlaceType
+
+# The columns that PlaceReferenceSerializer and PlaceSummarySerializer read. A list loads no others.
+PLACE_REFERENCE_FIELDS = ("name", "place_type")
+PLACE_SUMMARY_FIELDS = (
+    *PLACE_REFERENCE_FIELDS,
+    "city_name",
+    "max_guests",
+    "rating_avg",
+    "rating_count",
+    "approximate_lat",
+    "approximate_lng",
+)
 
 
-def prefetch_visible_photos(lookup: str) -> Prefetch[Any]:
-    """Return the prefetch that these serializers need; `lookup` ends in `photos`."""
-    return Prefetch(lookup, PlacePhoto.objects.filter(hidden_at=None), to_attr="visible_photos")
+class MediaUrlField(serializers.FileField):
+    """Builds the URL prefix once for a page. FileField parses and joins two URLs for every file."""
+
+    @cached_property
+    def url_prefix(self) -> str:
+        return str(self.context["request"].build_absolute_uri(settings.MEDIA_URL))
+
+    def to_representation(self, value: Any) -> str:
+        return f"{self.url_prefix}{value.name}"
 
 
 class PhotoSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
-    thumbnail_url = serializers.FileField(source="thumbnail")
-    large_url = serializers.FileField(source="large")
+    thumbnail_url = MediaUrlField(source="thumbnail")
+    large_url = MediaUrlField(source="large")
 
 
 class PlaceReferenceSerializer(serializers.Serializer[Any]):
@@ -26,12 +44,7 @@ class PlaceReferenceSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     name = serializers.CharField()
     place_type = serializers.ChoiceField(PlaceType.choices)
-    cover_photo = serializers.SerializerMethodField()
-
-    @extend_schema_field(PhotoSerializer(allow_null=True))
-    def get_cover_photo(self, place: Place) -> dict[str, Any] | None:
-        photos = place.visible_photos
-        return dict(PhotoSerializer(photos[0], context=self.context).data) if photos else None
+    cover_photo = PhotoSerializer(allow_null=True)
 
 
 class PlaceSummarySerializer(PlaceReferenceSerializer):

@@ -5,7 +5,10 @@ from django.utils import timezone
 
 from staycall.accounts.models import User
 from staycall.bookings.models import Booking, BookingState
+from staycall.core.database import select_related_fields
 from staycall.reviews.models import Review, ReviewSubject
+
+_OWN_REVIEW_FIELDS = {"booking": ["check_out"], "place": ["name"], "recipient": ["display_name"]}
 
 
 def list_place_reviews(place_id: UUID) -> QuerySet[Review]:
@@ -23,12 +26,12 @@ def list_guest_reviews(traveller_id: UUID) -> QuerySet[Review]:
 def list_received_reviews(user: User) -> QuerySet[Review]:
     """Return the reviews of `user` as a guest and of their places."""
     reviews = Review.objects.filter_visible().filter(recipient=user)
-    return _prepare_list(reviews, "booking", "place", "recipient")
+    return _prepare_list(reviews, **_OWN_REVIEW_FIELDS)
 
 
 def list_written_reviews(user: User) -> QuerySet[Review]:
     """Return the reviews by `user`, including the unpublished and hidden ones."""
-    return _prepare_list(Review.objects.filter(author=user), "booking", "place", "recipient")
+    return _prepare_list(Review.objects.filter(author=user), **_OWN_REVIEW_FIELDS)
 
 
 def filter_awaiting_review(bookings: QuerySet[Booking], author: User) -> QuerySet[Booking]:
@@ -48,5 +51,6 @@ def is_open_for_reviews(booking: Booking) -> bool:
     )
 
 
-def _prepare_list(reviews: QuerySet[Review], *relations: str) -> QuerySet[Review]:
-    return reviews.select_related("author", *relations).order_by("-written_at", "-id")
+def _prepare_list(reviews: QuerySet[Review], **fields_by_relation: list[str]) -> QuerySet[Review]:
+    newest_first = reviews.order_by("-written_at", "-id")
+    return select_related_fields(newest_first, author=["display_name"], **fields_by_relation)

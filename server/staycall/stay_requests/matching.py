@@ -1,7 +1,7 @@
 """The one definition of a match. The count, the fan-out and every recheck use it."""
 
 import math
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, fields, replace
 from datetime import date
 from typing import Any
 from uuid import UUID
@@ -13,7 +13,7 @@ from django.db.models.lookups import GreaterThanOrEqual
 from staycall.core.database import DateRange
 from staycall.geo.distance import EARTH_RADIUS_KM, calculate_unit_vector
 from staycall.places.models import Place
-from staycall.stay_requests.models import MAX_RADIUS_KM
+from staycall.stay_requests.models import MAX_RADIUS_KM, StayRequest
 
 # One millimetre, so that rounding cannot exclude a place exactly on the circle.
 _TOLERANCE_KM = 1e-6
@@ -32,6 +32,10 @@ class ReachCriteria:
     check_in: date | None = None
     check_out: date | None = None
 
+    @classmethod
+    def from_request(cls, request: StayRequest) -> "ReachCriteria":
+        return cls(**{field.name: getattr(request, field.name) for field in fields(cls)})
+
 
 def filter_matching_places(criteria: ReachCriteria) -> QuerySet[Place]:
     center = calculate_unit_vector(criteria.lat, criteria.lng)
@@ -47,13 +51,10 @@ def filter_matching_places(criteria: ReachCriteria) -> QuerySet[Place]:
     ).exclude(host_id=criteria.traveller_id)
 
 
-def filter_places_in_radius(*, lat: float, lng: float, radius_km: int) -> QuerySet[Place]:
-    """Return the active places in the circle, whatever their size and calendar."""
+def build_circle_condition(*, lat: float, lng: float, radius_km: int) -> Q:
+    """Return the condition that a row's `unit_x`, `unit_y` and `unit_z` are in the circle."""
     center = calculate_unit_vector(lat, lng)
-    return Place.objects.filter(
-        _build_bounding_box(center, radius_km),
-        _build_match_condition(center=center, radius_km=radius_km, guest_count=1, nights=None),
-    )
+    return _build_bounding_box(center, radius_km) & _build_distance_condition(center, radius_km)
 
 
 def build_still_matches_condition() -> Exists:
@@ -81,17 +82,16 @@ def find_smallest_reaching_radius(criteria: ReachCriteria) -> int | None:
 def _build_match_condition(
     *, center: Any, radius_km: Any, guest_count: Any, nights: DateRange | None
 ) -> Q:
-    """Return a condition on Place. Each argument is a value or a query expression.
-
-    The dot product of two unit vectors is the cosine of the angle between them, so the distance
-    test equals the haversine one.
-    """
+    """Return a condition on Place. Each argument is a value or a query expression."""
     condition = Q(
-        GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km))),
-        active=True,
-        max_guests__gte=guest_count,
+        _build_distance_condition(center, radius_km), active=True, max_guests__gte=guest_count
     )
     return condition if nights is None else condition & ~Q(blocked_date_ranges__overlap=nights)
+
+
+def _build_distance_condition(center: Any, radius_km: Any) -> Q:
+    """Equal the haversine test: two unit vectors' dot product is the cosine of their angle."""
+    return Q(GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km))))
 
 
 def _build_bounding_box(center: tuple[float, float, float], radius_km: int) -> Q:

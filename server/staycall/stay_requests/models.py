@@ -135,8 +135,13 @@ class PlaceResponse(models.Model):
             ),
             models.Index(
                 name="response_visible_by_request",
-                fields=["request"],
+                fields=["request", "host"],
                 condition=VISIBLE_TO_TRAVELLER,
+            ),
+            models.Index(
+                name="response_pending_by_request",
+                fields=["request", "host"],
+                condition=Q(state=ResponseState.PENDING),
             ),
             models.Index(
                 name="response_counter_by_place",

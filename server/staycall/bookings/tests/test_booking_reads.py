@@ -134,9 +134,9 @@ def test_lists_the_bookings_of_a_role(list_check_ins, booking, query, expected):
     assert list_check_ins(booking.host, **query) == expected
 
 
-def test_the_list_takes_three_queries(list_check_ins, host, django_assert_num_queries):
+def test_the_list_takes_two_queries(list_check_ins, host, django_assert_num_queries):
     for _ in range(4):
         book_stay(place=PlaceFactory(host=host))
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         list_check_ins(host, role="host")

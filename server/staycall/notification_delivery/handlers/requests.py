@@ -1,8 +1,10 @@
 from staycall.accounts.models import Role
+from staycall.accounts.selectors import get_blocked_user_ids
 from staycall.notification_delivery.notices import Notice
 from staycall.notification_delivery.push.services import schedule_push
 from staycall.notification_delivery.services import notify_users, store_notifications
 from staycall.notifications.models import NotificationKind
+from staycall.notifications.presence import list_present_user_ids
 from staycall.notifications.socket_events import (
     SocketEvent,
     SocketEventType,
@@ -57,7 +59,9 @@ def handle_request_closed(event: OutboxEvent) -> None:
 
 
 def _broadcast_request_change(request: StayRequest) -> None:
-    host_ids = request.responses.values_list("host", flat=True).distinct()
+    host_ids = set(list_present_user_ids(request.responses.values("host")))
+    # The id is all that a matched host needs to read the request.
+    host_ids -= get_blocked_user_ids(request.traveller_id)
     send_socket_event_on_commit(
         [request.traveller_id, *host_ids],
         SocketEvent(SocketEventType.REQUEST_CHANGED, request_id=request.id),

@@ -15,6 +15,7 @@ from config.asgi import application
 from staycall.accounts.models import User
 from staycall.accounts.services import create_session_token
 from staycall.notifications import consumers
+from staycall.notifications.presence import PRESENCE_LIFETIME, list_present_user_ids
 from staycall.notifications.socket_events import (
     SocketEvent,
     SocketEventType,
@@ -66,6 +67,18 @@ async def receive_frame(socket):
 
 async def receive_close_code(socket):
     return (await socket.receive_output(TIMEOUT_SECONDS))["code"]
+
+
+async def test_open_socket_makes_its_user_present(open_user_socket, traveller, host):
+    await open_user_socket(host)
+
+    present_ids = await database_sync_to_async(list_present_user_ids)(User.objects.values("id"))
+
+    assert present_ids == [host.id]
+
+
+def test_open_socket_renews_its_presence_before_it_expires():
+    assert timedelta(seconds=consumers.TOKEN_CHECK_INTERVAL_SECONDS) < PRESENCE_LIFETIME
 
 
 async def test_event_reaches_every_socket_of_every_recipient(open_user_socket, traveller, host):

@@ -5,7 +5,7 @@ from rest_framework import status
 from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
-from staycall.core.serializers import validate_input
+from staycall.core.serializers import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key, validate_input
 from staycall.place_management.selectors import (
     count_own_places,
     get_place_for_editing,
@@ -25,6 +25,7 @@ from staycall.place_management.services.places import (
     duplicate_place,
     update_place,
 )
+from staycall.places.selectors import load_cover_photos
 
 
 def render_place(
@@ -44,16 +45,20 @@ class PlaceListView(AuthenticatedView):
         """List the caller's own places, newest first."""
         filters = validate_input(PlaceListQuerySerializer, request.query_params)
         page = self.get_page(search_own_places(request.user, **filters))
+        load_cover_photos(page)
         return self.render_page(page, OwnPlaceSummarySerializer)
 
     @extend_schema(
         operation_id="create_place",
+        parameters=[IDEMPOTENCY_KEY_PARAMETER],
         request=PlaceInputSerializer,
         responses={201: OwnPlaceSerializer},
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         fields = validate_input(PlaceInputSerializer, request.data)
-        place = create_place(host=request.user, **fields)
+        place = create_place(
+            host=request.user, idempotency_key=get_idempotency_key(request), **fields
+        )
         return render_place(request, place.id, status.HTTP_201_CREATED)
 
 
@@ -65,22 +70,21 @@ class PlaceCountsView(AuthenticatedView):
 
 class PlaceView(AuthenticatedView):
     @extend_schema(operation_id="get_place", responses=OwnPlaceSerializer)
-    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
-        return render_place(request, pk)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return render_place(request, id)
 
     @extend_schema(
         operation_id="update_place", request=PlaceInputSerializer, responses=OwnPlaceSerializer
     )
-    def patch(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Change a place, and withdraw the open responses that it no longer matches."""
-        serializer = PlaceInputSerializer(data=request.data, partial=True)
-        serializer.is_valid(raise_exception=True)
-        update_place(host=request.user, place_id=pk, **serializer.validated_data)
-        return render_place(request, pk)
+        changes = validate_input(PlaceInputSerializer, request.data, partial=True)
+        update_place(host=request.user, place_id=id, **changes)
+        return render_place(request, id)
 
     @extend_schema(operation_id="delete_place", responses={204: None})
-    def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
-        delete_place(host=request.user, place_id=pk)
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        delete_place(host=request.user, place_id=id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -90,8 +94,8 @@ class PlaceDuplicateView(AuthenticatedView):
         request=PlaceDuplicateInputSerializer,
         responses={201: OwnPlaceSerializer},
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Create a paused copy with the same details and photos, and an empty calendar."""
         fields = validate_input(PlaceDuplicateInputSerializer, request.data)
-        duplicate = duplicate_place(host=request.user, place_id=pk, **fields)
+        duplicate = duplicate_place(host=request.user, place_id=id, **fields)
         return render_place(request, duplicate.id, status.HTTP_201_CREATED)

@@ -4,14 +4,13 @@ from django.db import migrations
 
 
 class Migration(migrations.Migration):
-
     dependencies = [
-        ('stay_requests', '0001_initial'),
+        ("stay_requests", "0001_initial"),
     ]
 
     operations = [
         migrations.RemoveField(
-            model_name='inboxentry',
-            name='place_count',
+            model_name="inboxentry",
+            name="place_count",
         ),
     ]

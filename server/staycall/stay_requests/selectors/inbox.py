@@ -151,7 +151,6 @@ def list_host_responses(host: User, request: StayRequest) -> QuerySet[PlaceRespo
             booking_id=F("booking__id"),
             last_counter_minor=Subquery(earlier_counters.values("counter_minor")[:1]),
         )
-        .select_related("place")
         .order_by("state_rank", "place_name", "id")
     )
 

@@ -3,6 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from staycall.accounts.public_serializers import PublicUserSerializer
+from staycall.core.errors import FieldError
 from staycall.core.serializers import NightlyAmountField
 from staycall.places.public_serializers import PlaceReferenceSerializer
 from staycall.stay_requests.models import PlaceResponse
@@ -28,22 +29,24 @@ class InboxQuerySerializer(serializers.Serializer[Any]):
     sort = serializers.ChoiceField(InboxSort.choices, default=InboxSort.NEWEST.value)
 
 
-class AnswerSerializer(serializers.Serializer[Any]):
+class AnswerInputSerializer(serializers.Serializer[Any]):
     response_id = serializers.UUIDField()
     action = serializers.ChoiceField(ANSWER_ACTIONS)
     counter_minor = NightlyAmountField(required=False, help_text="Only with `counter`.")
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if (attrs["action"] == ResponseAction.COUNTER) != ("counter_minor" in attrs):
-            raise serializers.ValidationError(
-                {"counter_minor": "Send counter_minor with the counter action, and with no other."}
+            raise FieldError(
+                "counter_minor",
+                "Send counter_minor with the counter action, and with no other.",
+                code="invalid",
             )
         return attrs
 
 
-class AnswerBatchSerializer(serializers.Serializer[Any]):
+class AnswerBatchInputSerializer(serializers.Serializer[Any]):
     answers = serializers.ListField(
-        child=AnswerSerializer(), min_length=1, max_length=MAX_ANSWERS_PER_CALL
+        child=AnswerInputSerializer(), min_length=1, max_length=MAX_ANSWERS_PER_CALL
     )
 
     def validate_answers(self, answers: list[dict[str, Any]]) -> list[dict[str, Any]]:
@@ -52,7 +55,7 @@ class AnswerBatchSerializer(serializers.Serializer[Any]):
         return answers
 
 
-class PassBatchSerializer(serializers.Serializer[Any]):
+class PassBatchInputSerializer(serializers.Serializer[Any]):
     request_ids = serializers.ListField(
         child=serializers.UUIDField(), min_length=1, max_length=MAX_PASSED_REQUESTS_PER_CALL
     )

@@ -94,6 +94,9 @@ class ResponseCountsSerializer(serializers.Serializer[Any]):
     received_offer_count = serializers.IntegerField(help_text="Offers made, open or not.")
     best_total_minor = serializers.IntegerField(allow_null=True)
 
+    def get_attribute(self, instance: StayRequest) -> Any:
+        return self.context["response_counts"][instance.id]
+
 
 class RequestBookingSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
@@ -112,13 +115,9 @@ class StayRequestSerializer(RequestSummarySerializer):
     lng = serializers.FloatField()
     radius_km = serializers.IntegerField()
     reach_count = serializers.IntegerField()
-    counts = serializers.SerializerMethodField()
+    counts = ResponseCountsSerializer()
     booking = RequestBookingSerializer(allow_null=True)
     allowed_actions = serializers.SerializerMethodField()
-
-    @extend_schema_field(ResponseCountsSerializer)
-    def get_counts(self, request: StayRequest) -> dict[str, Any]:
-        return dict(ResponseCountsSerializer(self.context["response_counts"][request.id]).data)
 
     @extend_schema_field(
         serializers.ListField(child=serializers.ChoiceField(RequestAction.choices))

@@ -1,5 +1,6 @@
 """A host's answers, and a traveller's decline."""
 
+from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from uuid import UUID
@@ -59,7 +60,7 @@ def answer_responses(*, host: User, answers: Sequence[Answer]) -> list[PlaceResp
     if responses.filter(id__in=offer_ids).exclude(build_still_matches_condition()).exists():
         raise PlaceUnavailableError
 
-    PlaceResponse.objects.bulk_update(locked_responses, ["state", "counter_minor", "responded_at"])
+    _store_answers(locked_responses)
     publish_event(EventKind.RESPONSES_ANSWERED, response_ids=list(answers_by_id))
     return locked_responses
 
@@ -77,7 +78,19 @@ def _apply_answer(response: PlaceResponse, answer: Answer) -> None:
             )
         response.counter_minor = answer.counter_minor
     response.state = TRANSITIONS[answer.action].target
-    response.responded_at = timezone.now()
+
+
+def _store_answers(responses: Sequence[PlaceResponse]) -> None:
+    """Run one UPDATE for each distinct answer. `bulk_update` would build three CASEs a row."""
+    now = timezone.now()
+    ids_by_answer = defaultdict(list)
+    for response in responses:
+        response.responded_at = now
+        ids_by_answer[response.state, response.counter_minor].append(response.id)
+    for (state, counter_minor), response_ids in ids_by_answer.items():
+        PlaceResponse.objects.filter(id__in=response_ids).update(
+            state=state, counter_minor=counter_minor, responded_at=now
+        )
 
 
 @transaction.atomic

@@ -5,15 +5,16 @@ from django.db import transaction
 from django.db.models import Count, F, Q, Value
 from django.utils import timezone
 
+from staycall.accounts.errors import require_complete_profile
 from staycall.accounts.locks import lock_active_user
 from staycall.accounts.models import User
 from staycall.accounts.selectors import get_blocked_user_ids
 from staycall.core.database import insert_from_select
 from staycall.core.errors import ConflictError, FieldError, LimitExceededError
 from staycall.core.masking import mask_contacts
-from staycall.core.money import FALLBACK_CURRENCY, get_country_currency, get_currency_exponent
-from staycall.geo.cities import find_nearest_city
-from staycall.geo.time_zones import get_start_of_day, get_time_zone
+from staycall.core.money import get_currency_exponent
+from staycall.geo.pins import describe_pin
+from staycall.geo.time_zones import get_start_of_day
 from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
 from staycall.stay_requests.matching import ReachCriteria, filter_matching_places
@@ -47,11 +48,9 @@ def create_request(
     idempotency_key: str | None = None,
 ) -> StayRequest:
     """Store a request with one pending response for every matching place."""
-    time_zone = get_time_zone(lat, lng)
-    validate_stay_dates(check_in=check_in, check_out=check_out, time_zone=time_zone)
-    city = find_nearest_city(lat, lng)
-    pin_currency = get_country_currency(city.country) if city else None
-    currency = currency or pin_currency or traveller.currency or FALLBACK_CURRENCY
+    pin = describe_pin(lat, lng)
+    validate_stay_dates(check_in=check_in, check_out=check_out, time_zone=pin.time_zone)
+    currency = currency or pin.currency or traveller.currency
     if budget_minor < 10 ** get_currency_exponent(currency):
         raise FieldError(
             "budget_minor", f"The price must be at least 1 {currency}.", code="budget_too_low"
@@ -61,8 +60,8 @@ def create_request(
         traveller=traveller,
         lat=lat,
         lng=lng,
-        time_zone=time_zone,
-        city_name=city.name if city else "",
+        time_zone=pin.time_zone,
+        city_name=pin.city_name,
         radius_km=radius_km,
         check_in=check_in,
         check_out=check_out,
@@ -72,7 +71,7 @@ def create_request(
         currency=currency,
         note=mask_contacts(note, region=traveller.country),
         idempotency_key=idempotency_key,
-        expires_at=get_start_of_day(check_in, time_zone),
+        expires_at=get_start_of_day(check_in, pin.time_zone),
     )
     return _send_request(request)
 
@@ -86,8 +85,7 @@ def _send_request(request: StayRequest) -> StayRequest:
         ).first()
         if repeated_request:
             return repeated_request
-    if not traveller.is_profile_complete:
-        raise ConflictError("Complete your profile first.", code="profile_incomplete")
+    require_complete_profile(traveller)
     _enforce_request_limits(traveller)
 
     request.reach_count = fan_out_request(request)
@@ -104,17 +102,7 @@ def _send_request(request: StayRequest) -> StayRequest:
 
 def fan_out_request(request: StayRequest) -> int:
     """Insert the responses and inbox entries of `request`; return the number of responses."""
-    criteria = ReachCriteria(
-        traveller_id=request.traveller_id,
-        lat=request.lat,
-        lng=request.lng,
-        radius_km=request.radius_km,
-        adults=request.adults,
-        children=request.children,
-        check_in=request.check_in,
-        check_out=request.check_out,
-    )
-    places = filter_matching_places(criteria)
+    places = filter_matching_places(ReachCriteria.from_request(request))
     response_count = insert_from_select(
         PlaceResponse,
         places,

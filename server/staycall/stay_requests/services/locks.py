@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Case, Q, QuerySet, UUIDField, When
 
 from staycall.core.database import order_for_locking
 from staycall.stay_requests.models import OPEN_RESPONSE_STATES, PlaceResponse
@@ -24,8 +24,7 @@ def lock_request_and_place_responses(
     responses = PlaceResponse.objects.filter(
         Q(request_id__in=request_ids) | Q(place_id__in=place_ids), state__in=OPEN_RESPONSE_STATES
     )
-    rows = order_for_locking(responses).values_list("id", "place_id")
-    place_id_set = set(place_ids)
-    return PlaceResponse.objects.filter(
-        id__in=[response_id for response_id, place_id in rows if place_id in place_id_set]
-    )
+    # Null for the requests' thousands of other rows, whose ids would take longer to parse.
+    id_if_of_place = Case(When(place_id__in=place_ids, then="id"), output_field=UUIDField())
+    response_ids = order_for_locking(responses).values_list(id_if_of_place, flat=True)
+    return PlaceResponse.objects.filter(id__in=list(filter(None, response_ids)))

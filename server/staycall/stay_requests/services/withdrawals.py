@@ -10,8 +10,18 @@ from django.utils import timezone
 
 from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
-from staycall.stay_requests.matching import build_still_matches_condition
-from staycall.stay_requests.models import CloseReason, PlaceResponse, ResponseState
+from staycall.stay_requests.matching import (
+    ReachCriteria,
+    build_still_matches_condition,
+    filter_matching_places,
+)
+from staycall.stay_requests.models import (
+    OPEN_RESPONSE_STATES,
+    CloseReason,
+    PlaceResponse,
+    ResponseState,
+    StayRequest,
+)
 from staycall.stay_requests.services.locks import lock_open_responses
 
 
@@ -35,13 +45,25 @@ def withdraw_unmatched_responses(
     their commit, and the later one finds the conflict.
     """
     responses = (
-        PlaceResponse.objects.filter(request_id=request_id)
+        _filter_unreached_responses(request_id)
         if request_id
         else PlaceResponse.objects.filter(place_id__in=place_ids)
     )
     withdraw_responses(
         responses.exclude(build_still_matches_condition()), reason=CloseReason.PLACE_UNAVAILABLE
     )
+
+
+def _filter_unreached_responses(request_id: UUID) -> QuerySet[PlaceResponse]:
+    """Return the open responses whose place the request would no longer reach.
+
+    The set difference reads the reach index once, where the recheck alone reads every place's row.
+    """
+    request = StayRequest.objects.get(id=request_id)
+    open_place_ids = request.responses.filter(state__in=OPEN_RESPONSE_STATES).values_list("place")
+    reached_ids = filter_matching_places(ReachCriteria.from_request(request)).values_list("id")
+    unreached_ids = [place_id for (place_id,) in open_place_ids.difference(reached_ids)]
+    return request.responses.filter(place_id__in=unreached_ids)
 
 
 def schedule_place_recheck(*, place_ids: Collection[UUID]) -> None:

@@ -106,7 +106,7 @@ def test_query_count_does_not_grow_with_the_offers(
     for _ in range(offer_count):
         create_offer("Flat")
 
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(4):
         get_page()
 
 

@@ -6,44 +6,39 @@ from staycall.bookings.tests.factories import book_stay
 from staycall.stay_requests.tests.factories import PlaceResponseFactory, StayRequestFactory
 
 
-@pytest.fixture
-def client(create_client, traveller):
-    return create_client(traveller)
-
-
-def test_groups_requests_by_state(client, traveller):
+def test_groups_requests_by_state(traveller_client, traveller):
     StayRequestFactory(traveller=traveller, state="cancelled")
     StayRequestFactory(traveller=traveller, expires_at=datetime(2027, 5, 1, tzinfo=UTC))
     book_stay(traveller=traveller)
     StayRequestFactory(traveller=traveller)
 
-    states = [request["state"] for request in client.get("/requests").json()["results"]]
+    states = [request["state"] for request in traveller_client.get("/requests").json()["results"]]
 
     assert states == ["open", "booked", "expired", "cancelled"]
 
 
-def test_lists_only_own_requests(client):
+def test_lists_only_own_requests(traveller_client):
     StayRequestFactory()
 
-    assert client.get("/requests").json() == {"results": [], "next": None}
+    assert traveller_client.get("/requests").json() == {"results": [], "next": None}
 
 
-def test_a_booked_request_names_its_place(client, traveller):
+def test_a_booked_request_names_its_place(traveller_client, traveller):
     booking = book_stay(traveller=traveller)
 
-    [request] = client.get("/requests").json()["results"]
+    [request] = traveller_client.get("/requests").json()["results"]
 
     assert request["booking"]["place"]["name"] == booking.place.name
 
 
-def test_counts_the_responses(client, traveller):
+def test_counts_the_responses(traveller_client, traveller):
     request = StayRequestFactory(traveller=traveller)
     for state in ["pending", "accepted", "accepted", "passed", "declined"]:
         PlaceResponseFactory(request=request, state=state)
     PlaceResponseFactory(request=request, state="countered", counter_minor=7800)
     PlaceResponseFactory(request=request, has_thread=True)
 
-    assert client.get(f"/requests/{request.id}").json()["counts"] == {
+    assert traveller_client.get(f"/requests/{request.id}").json()["counts"] == {
         "offer_count": 3,
         "accepted_count": 2,
         "countered_count": 1,
@@ -56,21 +51,21 @@ def test_counts_the_responses(client, traveller):
     }
 
 
-def test_an_expired_request_has_no_open_offers(client, traveller, clock):
+def test_an_expired_request_has_no_open_offers(traveller_client, traveller, clock):
     request = PlaceResponseFactory(request__traveller=traveller, state="accepted").request
     clock.move_to(request.expires_at)
 
-    counts = client.get(f"/requests/{request.id}").json()["counts"]
+    counts = traveller_client.get(f"/requests/{request.id}").json()["counts"]
 
     assert (counts["offer_count"], counts["closed_count"]) == (0, 1)
 
 
 @pytest.mark.parametrize("request_count", [1, 8])
 def test_query_count_does_not_grow_with_the_requests(
-    client, traveller, request_count, django_assert_num_queries
+    traveller_client, traveller, request_count, django_assert_num_queries
 ):
     for _ in range(request_count):
         book_stay(traveller=traveller)
 
-    with django_assert_num_queries(5):
-        client.get("/requests")
+    with django_assert_num_queries(4):
+        traveller_client.get("/requests")

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import prefetch_related_objects
+from django.db.models import Prefetch, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -9,29 +9,34 @@ from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.accounts.models import User
+from staycall.core.database import select_related_fields
 from staycall.core.pagination import KeysetPagination
 from staycall.core.serializers import validate_input
-from staycall.messaging.selectors import get_unread_counts
-from staycall.places.public_serializers import prefetch_visible_photos
+from staycall.messaging.selectors import get_unread_counts, list_threaded_ids
+from staycall.places.models import Place
+from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
+from staycall.places.selectors import load_cover_photos
 from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors import inbox
 from staycall.stay_requests.serializers.inbox import (
-    AnswerBatchSerializer,
+    AnswerBatchInputSerializer,
     HostResponseSerializer,
     InboxPlaceSerializer,
     InboxQuerySerializer,
     InboxRequestSerializer,
-    PassBatchSerializer,
+    PassBatchInputSerializer,
 )
 from staycall.stay_requests.services.answers import Answer, answer_responses, pass_requests
 from staycall.stay_requests.transitions import ResponseAction
 
+_PLACE_FIELDS = (*PLACE_REFERENCE_FIELDS, "lat", "lng", "currency")
+
 
 def _load_response_context(host: User, responses: list[PlaceResponse]) -> dict[str, Any]:
     """Load the places of `responses`, and return the context that their serializer needs."""
-    prefetch_related_objects(responses, "place", prefetch_visible_photos("place__photos"))
-    threaded_ids = [response.id for response in responses if response.has_thread]
-    return {"unread_counts": get_unread_counts(host, threaded_ids)}
+    prefetch_related_objects(responses, Prefetch("place", Place.objects.only(*_PLACE_FIELDS)))
+    load_cover_photos([response.place for response in responses])
+    return {"unread_counts": get_unread_counts(host, list_threaded_ids(responses))}
 
 
 class InboxPagination(KeysetPagination):
@@ -82,7 +87,8 @@ class HostResponseListView(AuthenticatedView):
         stay_request = get_object_or_404(
             inbox.filter_received_requests(request.user), id=request_id
         )
-        page = self.get_page(inbox.list_host_responses(request.user, stay_request))
+        responses = inbox.list_host_responses(request.user, stay_request)
+        page = self.get_page(select_related_fields(responses, place=_PLACE_FIELDS))
         context = _load_response_context(request.user, page)
         return self.render_page(page, HostResponseSerializer, **context)
 
@@ -99,7 +105,7 @@ class InboxPlaceListView(AuthenticatedView):
 
 class AnswerBatchView(AuthenticatedView):
     @extend_schema(
-        operation_id="answer_responses", request=AnswerBatchSerializer, responses={204: None}
+        operation_id="answer_responses", request=AnswerBatchInputSerializer, responses={204: None}
     )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Answer for several places at once. If one answer fails, none is stored."""
@@ -109,15 +115,17 @@ class AnswerBatchView(AuthenticatedView):
                 action=ResponseAction(fields["action"]),
                 counter_minor=fields.get("counter_minor"),
             )
-            for fields in validate_input(AnswerBatchSerializer, request.data)["answers"]
+            for fields in validate_input(AnswerBatchInputSerializer, request.data)["answers"]
         ]
         answer_responses(host=request.user, answers=answers)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
 class PassBatchView(AuthenticatedView):
-    @extend_schema(operation_id="pass_requests", request=PassBatchSerializer, responses={204: None})
+    @extend_schema(
+        operation_id="pass_requests", request=PassBatchInputSerializer, responses={204: None}
+    )
     def post(self, request: AuthenticatedRequest) -> Response:
         """Pass every pending response of the caller on the given requests."""
-        pass_requests(host=request.user, **validate_input(PassBatchSerializer, request.data))
+        pass_requests(host=request.user, **validate_input(PassBatchInputSerializer, request.data))
         return Response(status=status.HTTP_204_NO_CONTENT)

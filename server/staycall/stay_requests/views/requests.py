@@ -1,15 +1,18 @@
 from uuid import UUID
 
-from django.db.models import prefetch_related_objects
+from django.db.models import Prefetch, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.bookings.models import Booking
+from staycall.core.database import select_related_fields
 from staycall.core.serializers import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key, validate_input
-from staycall.places.public_serializers import prefetch_visible_photos
-from staycall.stay_requests.models import StayRequest
+from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
+from staycall.places.selectors import load_cover_photos
+from staycall.stay_requests.models import RequestState, StayRequest
 from staycall.stay_requests.selectors.requests import count_responses, list_requests_by_state
 from staycall.stay_requests.serializers.requests import (
     StayRequestInputSerializer,
@@ -20,12 +23,15 @@ from staycall.stay_requests.services.creation import create_request
 
 
 def _prefetch_bookings(stay_requests: list[StayRequest]) -> None:
-    prefetch_related_objects(stay_requests, prefetch_visible_photos("booking__place__photos"))
+    bookings = select_related_fields(Booking.objects.all(), place=PLACE_REFERENCE_FIELDS)
+    prefetch_related_objects(stay_requests, Prefetch("booking", bookings))
+    load_cover_photos(
+        [request.booking.place for request in stay_requests if request.state == RequestState.BOOKED]
+    )
 
 
 class _RequestView(AuthenticatedView):
     def render_request(self, stay_request: StayRequest, *, status_code: int = 200) -> Response:
-        _prefetch_bookings([stay_request])
         context = {"request": self.request, "response_counts": count_responses([stay_request])}
         return Response(StayRequestSerializer(stay_request, context=context).data, status_code)
 
