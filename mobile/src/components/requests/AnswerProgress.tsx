@@ -23,7 +23,7 @@ export function AnswerProgress({ request, children }: PropsWithChildren<RequestP
           <View key={className} className={`min-w-1.5 ${className}`} style={{ flex: count }} />
         ))}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" color="muted">
           {formatAnswerCount(request)}
         </Text>

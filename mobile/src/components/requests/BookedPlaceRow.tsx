@@ -26,7 +26,7 @@ export function BookedPlaceRow({ request, booking }: BookedRequestProps) {
         <Text variant="caption" color="muted">
           {joinDetails(request.city_name, formatRequestDates(request))}
         </Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 pt-1">
           <BookingBadge booking={booking} />
           <Text variant="label">
             {t('total', { amount: formatMoney(booking.total_minor, request) })}

@@ -1,11 +1,13 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { MapThumbnail } from '@/components/map';
 import { IconButton, Notice, Sheet } from '@/components/ui';
 
 import { CancelRequestButton } from './CancelRequestButton';
+import { DeadlineBadge } from './DeadlineBadge';
 import type { RequestProps } from './request-text';
 import { RequestTerms } from './RequestTerms';
 
@@ -31,11 +33,16 @@ export function RequestTermsButton({ request, onCancel }: RequestProps & { onCan
         title={t('summary.title')}
         footer={<CancelRequestButton onPress={startCancellation} />}
       >
-        <MapThumbnail
-          center={request}
-          radiusKm={request.radius_km}
-          className="mb-1 h-32 rounded-input"
-        />
+        <View>
+          <MapThumbnail
+            center={request}
+            radiusKm={request.radius_km}
+            className="mb-1 h-32 rounded-input"
+          />
+          <View className="absolute inset-x-2 bottom-3">
+            <DeadlineBadge deadline={request.expires_at} />
+          </View>
+        </View>
         <RequestTerms request={request} />
         <Notice message={t('summary.deadline')} className="mt-1" />
       </Sheet>
