@@ -33,8 +33,8 @@ export function CodeField({ label, value, onChangeText, hint, error }: CodeField
               key={index}
               className={mergeClassNames(
                 'min-h-16 flex-1 items-center justify-center rounded-input border border-border bg-card',
-                error && 'border-danger',
                 index === activeIndex && 'border-2 border-highlight',
+                error && 'border-danger',
               )}
             >
               <Text variant="title">{value[index]}</Text>

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 /** The title and sentence above the form of an onboarding step. */
 export function FormIntro({ title, message }: { title: string; message: string }) {
   return (
-    <View className="gap-2 pb-2 pt-3">
+    <View className="gap-1 pb-1">
       <Text role="heading" variant="title">
         {title}
       </Text>

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, BackHeader, Button, Screen } from '@/components/ui';
+import { ActionBar, BackHeader, Button, EmptyState, Screen } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { toast } from '@/lib/toast';
 import { hasErrorStatus } from '@/services/api-error';
@@ -11,7 +11,6 @@ import { getErrorMessage, toastError } from '@/services/error-messages';
 import { haptics } from '@/theme';
 
 import { CODE_LENGTH, CodeField } from './CodeField';
-import { FormIntro } from './FormIntro';
 
 function CodeEntry({ email }: { email: string }) {
   const { t } = useTranslation('auth');
@@ -66,7 +65,12 @@ function CodeEntry({ email }: { email: string }) {
         </ActionBar>
       }
     >
-      <FormIntro title={t('code.title')} message={t('code.message', { email })} />
+      <EmptyState
+        illustration="inbox"
+        title={t('code.title')}
+        message={t('code.message', { email })}
+        className="grow-0 p-0"
+      />
       <CodeField
         label={t('code.label')}
         hint={t('code.hint')}

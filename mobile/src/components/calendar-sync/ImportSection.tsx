@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ConfirmationSheet,
+  EmptyState,
   Notice,
   OfflineNote,
   SectionHeader,
@@ -36,10 +37,21 @@ export function ImportSection({ placeId, feeds }: { placeId: string; feeds: Cale
 
   return (
     <>
-      <SectionHeader title={t('sync.importTitle')} />
-      <Text variant="caption" color="muted" className="-mt-2">
-        {t('sync.importMessage')}
-      </Text>
+      {feeds.length === 0 ? (
+        <EmptyState
+          illustration="places"
+          title={t('sync.emptyTitle')}
+          message={t('sync.importMessage')}
+          className="grow-0 pb-2 pt-0"
+        />
+      ) : (
+        <>
+          <SectionHeader title={t('sync.importTitle')} />
+          <Text variant="caption" color="muted" className="-mt-2">
+            {t('sync.importMessage')}
+          </Text>
+        </>
+      )}
       {feeds.map((feed) => (
         <FeedCard
           key={feed.id}
@@ -50,6 +62,7 @@ export function ImportSection({ placeId, feeds }: { placeId: string; feeds: Cale
       ))}
       {feeds.length < MAX_FEED_COUNT ? (
         <Button
+          variant={feeds.length === 0 ? 'primary' : 'secondary'}
           icon={Plus}
           label={t('sync.add')}
           disabled={!isOnline}

@@ -7,14 +7,16 @@ import { buildBadges } from '@/testing/notifications';
 
 import { InboxScreen } from './InboxScreen';
 
+const PLACE_COUNTS = { active_count: 2, paused_count: 0 };
 const PLACES = [
   { id: 'place-1', name: 'Attic' },
   { id: 'place-2', name: 'Garden Studio' },
 ];
 
-function renderInbox(entries: InboxRequest[], { places = PLACES, url = '/inbox' } = {}) {
+function renderInbox(entries: InboxRequest[], { counts = PLACE_COUNTS, url = '/inbox' } = {}) {
   mockApi('get', '/badges', buildBadges({ new_request_count: entries.length }));
-  mockApi('get', '/inbox/places', places);
+  mockApi('get', '/inbox/places', PLACES);
+  mockApi('get', '/places/counts', counts);
   const calls = mockApi('get', '/inbox', buildPage(entries));
   return { calls, ...renderScreen(<InboxScreen />, { route: 'inbox', url, role: 'host' }) };
 }
@@ -83,8 +85,14 @@ it('passes only the selected requests', async () => {
   expect(passCalls.map((call) => call.body)).toEqual([{ request_ids: ['request-2'] }]);
 });
 
+it('says why nothing arrives when every place is paused', async () => {
+  renderInbox([], { counts: { active_count: 0, paused_count: 2 } });
+
+  expect(await screen.findByText('Your places are paused')).toBeOnTheScreen();
+});
+
 it('leads a host without places to add one', async () => {
-  const { getPathname } = renderInbox([], { places: [] });
+  const { getPathname } = renderInbox([], { counts: { active_count: 0, paused_count: 0 } });
 
   await userEvent.press(await screen.findByRole('button', { name: 'Add a place' }));
 

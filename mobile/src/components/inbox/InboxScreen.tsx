@@ -7,7 +7,7 @@ import { BookingList } from '@/components/bookings/BookingList';
 import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { ChipGroup, Screen, TabHeader } from '@/components/ui';
 import { useBadges } from '@/services/badges';
-import type { InboxFilters } from '@/services/inbox';
+import { DEFAULT_INBOX_FILTERS } from '@/services/inbox';
 
 import { RequestList } from './RequestList';
 
@@ -17,7 +17,7 @@ export function InboxScreen() {
   const { t } = useTranslation('inbox');
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = TABS.find((name) => name === params.tab) ?? 'new';
-  const [filters, setFilters] = useState<InboxFilters>({ sort: 'newest', placeId: null });
+  const [filters, setFilters] = useState(DEFAULT_INBOX_FILTERS);
   const newCount = useBadges().data?.new_request_count ?? 0;
   const options = TABS.map((value) => ({
     value,

@@ -4,14 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PagedList } from '@/components/ui';
-import {
-  useInbox,
-  useInboxPlaces,
-  type InboxFilters,
-  type InboxRequest,
-  type InboxStatus,
-} from '@/services/inbox';
+import { useInbox, type InboxFilters, type InboxRequest, type InboxStatus } from '@/services/inbox';
 import { flattenPages } from '@/services/pagination';
+import { usePlaceCounts } from '@/services/places';
 import { invalidateResources } from '@/services/query-client';
 import { haptics } from '@/theme';
 
@@ -28,10 +23,11 @@ interface RequestListProps {
 
 function EmptyInbox({ status, filters, onFiltersChange }: RequestListProps) {
   const { t } = useTranslation(['inbox', 'common']);
-  const placesQuery = useInboxPlaces();
+  const { data: counts, isLoading } = usePlaceCounts();
+  const hasNoActivePlace = counts?.active_count === 0;
 
-  if (placesQuery.isLoading) return <InboxSkeleton />;
-  if (placesQuery.data?.length === 0) {
+  if (isLoading) return <InboxSkeleton />;
+  if (hasNoActivePlace && counts.paused_count === 0) {
     return (
       <EmptyState
         illustration="places"
@@ -42,6 +38,16 @@ function EmptyInbox({ status, filters, onFiltersChange }: RequestListProps) {
           icon: Plus,
           onPress: () => router.push('/places/new'),
         }}
+      />
+    );
+  }
+  if (hasNoActivePlace) {
+    return (
+      <EmptyState
+        illustration="waiting"
+        title={t('empty.paused.title', { count: counts.paused_count })}
+        message={t('empty.paused.message')}
+        action={{ label: t('empty.paused.action'), onPress: () => router.navigate('/places') }}
       />
     );
   }

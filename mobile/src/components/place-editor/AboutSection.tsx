@@ -1,14 +1,12 @@
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChipGroup, Field, FormTextField, SectionHeader } from '@/components/ui';
-import { PLACE_TYPE_ICONS, PLACE_TYPES } from '@/lib/place-attributes';
+import { Card, FormTextField, SectionHeader } from '@/components/ui';
 
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, type SectionProps } from './place-form';
+import { PlaceTypeField } from './PlaceTypeField';
 
 export function AboutSection({ control }: SectionProps) {
-  const { t } = useTranslation(['places', 'common']);
-  const { field: placeType } = useController({ control, name: 'place_type' });
+  const { t } = useTranslation('places');
   return (
     <>
       <SectionHeader title={t('about.title')} />
@@ -22,18 +20,7 @@ export function AboutSection({ control }: SectionProps) {
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
         />
-        <Field label={t('about.type')}>
-          <ChipGroup
-            wrap
-            value={placeType.value}
-            onChange={placeType.onChange}
-            options={PLACE_TYPES.map((value) => ({
-              value,
-              label: t(`common:placeTypes.${value}`),
-              icon: PLACE_TYPE_ICONS[value],
-            }))}
-          />
-        </Field>
+        <PlaceTypeField control={control} />
         <FormTextField
           control={control}
           name="description"

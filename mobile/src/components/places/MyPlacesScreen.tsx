@@ -79,7 +79,11 @@ export function MyPlacesScreen() {
     <Screen
       scroll={false}
       header={
-        <TabHeader title={t('list.title')} eyebrow={summary} trailing={<NotificationBell />} />
+        <TabHeader
+          title={t('list.title')}
+          eyebrow={summary || t('list.eyebrow')}
+          trailing={<NotificationBell />}
+        />
       }
     >
       {hasManyPlaces && (

@@ -37,7 +37,7 @@ function PersonalDetailsForm({ user }: { user: CurrentUser }) {
           <Button
             label={t('common:actions.save')}
             loading={isSaving}
-            disabled={!canSubmit}
+            disabled={!canSubmit || !isDirty}
             onPress={saveDetails}
           />
         </ActionBar>

@@ -23,6 +23,7 @@ import {
 } from '@/components/ui';
 import { formatMonthYear } from '@/lib/instants';
 import { type CurrentUser, useCurrentUser } from '@/services/me';
+import { useRole } from '@/stores/role';
 
 import { RoleSwitch } from './RoleSwitch';
 import { SignOutButton } from './SignOutButton';
@@ -61,11 +62,15 @@ function IdentityCard({ user }: { user: CurrentUser }) {
 
 export function ProfileScreen() {
   const { t } = useTranslation('profile');
+  const role = useRole();
   const { data: user, refetch } = useCurrentUser();
   if (!user) return null;
 
   return (
-    <Screen header={<TabHeader title={t('title')} />} onRefresh={refetch}>
+    <Screen
+      header={<TabHeader eyebrow={t(`eyebrow.${role}`)} title={t('title')} />}
+      onRefresh={refetch}
+    >
       <IdentityCard user={user} />
       <RoleSwitch />
 

@@ -2,10 +2,11 @@ import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import { FormIntro } from '@/components/auth/FormIntro';
-import { ActionBar, Button, Screen } from '@/components/ui';
+import { ActionBar, Button, Field, Screen } from '@/components/ui';
 import { useSignOut } from '@/services/auth';
 
 import { ProfileFields } from './ProfileFields';
+import { RoleSwitch } from './RoleSwitch';
 import { useProfileForm } from './use-profile-form';
 
 export function ProfileSetupScreen() {
@@ -33,6 +34,9 @@ export function ProfileSetupScreen() {
     >
       <FormIntro title={t('setup.title')} message={t('setup.message')} />
       <ProfileFields form={form} onSubmit={() => submitProfile()} />
+      <Field label={t('setup.role')}>
+        <RoleSwitch />
+      </Field>
       <Button
         variant="ghost"
         size="medium"

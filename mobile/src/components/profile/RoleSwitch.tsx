@@ -1,14 +1,12 @@
 import House from 'lucide-react-native/icons/house';
 import Luggage from 'lucide-react-native/icons/luggage';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, IconTile, RadioMark, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { type Role, useRoleStore } from '@/stores/role';
 import { haptics } from '@/theme';
-
-// Above this text scale a title no longer fits half of a narrow screen.
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 const ROLE_OPTIONS = [
   { role: 'traveller', icon: Luggage },
@@ -18,7 +16,7 @@ const ROLE_OPTIONS = [
 export function RoleSwitch() {
   const { t } = useTranslation('profile');
   const { role: currentRole, setRole } = useRoleStore();
-  const isSideBySide = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isSideBySide = !useHasLargeText();
 
   function selectRole(role: Role) {
     haptics.select();

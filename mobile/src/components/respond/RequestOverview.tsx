@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +23,7 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useNow } from '@/hooks/use-now';
-import { formatDateRange } from '@/lib/dates';
+import { formatNights, formatWeekdayRange } from '@/lib/dates';
 import { formatDeadline } from '@/lib/instants';
 import { formatMoney } from '@/lib/money';
 import { formatParty } from '@/lib/party';
@@ -58,16 +60,19 @@ function BudgetCard({ entry: { request, traveller }, responses }: RequestOvervie
         </Text>
         <Text color="onPrimary">{t('common:aNight')}</Text>
       </View>
-      <Text color="onPrimary">
+      <Text variant="label" color="onPrimary">
         {joinDetails(
-          formatDateRange(request.check_in, request.check_out),
-          formatParty(request),
-          t('respond.distance', { distance }),
+          formatWeekdayRange(request.check_in, request.check_out),
+          formatNights(request.night_count),
         )}
       </Text>
-      {isOpen && (
-        <IconText icon={Clock} color="onPrimary" text={formatDeadline(request.expires_at, now)} />
-      )}
+      <View className="mt-2 flex-row flex-wrap gap-x-4 gap-y-1.5">
+        <IconText icon={Users} color="onPrimary" text={formatParty(request)} />
+        <IconText icon={MapPin} color="onPrimary" text={t('respond.distance', { distance })} />
+        {isOpen && (
+          <IconText icon={Clock} color="onPrimary" text={formatDeadline(request.expires_at, now)} />
+        )}
+      </View>
     </GradientCard>
   );
 }

@@ -9,6 +9,7 @@ import { RespondScreen } from './RespondScreen';
 const PAGE_SIZE = 100;
 
 function mockRequest(responses: HostResponse[]) {
+  mockApi('get', '/inbox', buildPage([buildInboxRequest({ id: 'request-2' })]));
   mockApi('get', '/inbox/request-1', buildInboxRequest({ responses }));
   mockApi('get', '/inbox/request-1/responses', ({ query }) => {
     const endIndex = Number(query.cursor ?? 0) + PAGE_SIZE;
@@ -99,6 +100,17 @@ describe('one place', () => {
     await press('button', 'Send answer');
 
     expect(await screen.findByText('Tomás booked another place.')).toBeOnTheScreen();
+  });
+
+  it('leads to the next new request once answered', async () => {
+    const { getPathname } = await renderRespond([buildHostResponse(1, { state: 'accepted' })]);
+    mockApi('get', '/inbox/request-2', buildInboxRequest({ id: 'request-2' }));
+    mockApi('get', '/inbox/request-2/responses', buildPage([buildHostResponse(2)]));
+
+    await press('button', 'Next request');
+
+    await screen.findByRole('radio', { name: /^Accept/ });
+    expect(getPathname()).toBe('/respond/request-2');
   });
 
   it('warns when the request is in another currency than the place', async () => {
