@@ -60,8 +60,10 @@ export function usePlace(id: string) {
   return useQuery(getPlaceOptions(id));
 }
 
-export function createPlace(body: PlaceInput) {
-  return unwrap(api.POST('/places', { body }));
+export function createPlace(body: PlaceInput, idempotencyKey: string) {
+  return unwrap(
+    api.POST('/places', { body, params: { header: { 'Idempotency-Key': idempotencyKey } } }),
+  );
 }
 
 export function updatePlace(id: string, body: Partial<PlaceInput>) {

@@ -65,6 +65,37 @@ describe('a new place', () => {
     expect(await screen.findByText('An account can have up to 1,000 places.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('Rua das Janelas 3');
   });
+
+  describe('whose first save failed', () => {
+    async function retryWithNewName() {
+      const failedCalls = mockApi('post', '/places', buildErrorResponse(503));
+      const updateCalls = mockApi('patch', '/places/:id', buildOwnPlace());
+      const { getPathname } = renderScreen(<PlaceEditor />);
+      await fillRequiredFields();
+      await pressButton('Add place');
+      await waitFor(() => expect(failedCalls).toHaveLength(1));
+      await waitFor(() => expect(screen.getByRole('button', { name: 'Add place' })).toBeEnabled());
+
+      const retryCalls = mockApi('post', '/places', buildOwnPlace());
+      fireEvent.changeText(screen.getByLabelText('Name'), 'Casa Nova');
+      await pressButton('Add place');
+      await waitFor(() => expect(getPathname()).toBe('/places'));
+      return { createCalls: [...failedCalls, ...retryCalls], updateCalls };
+    }
+
+    test('is sent again with the same idempotency key', async () => {
+      const { createCalls } = await retryWithNewName();
+
+      const [firstKey, secondKey] = createCalls.map((call) => call.headers.get('Idempotency-Key'));
+      expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+    });
+
+    test('gets the edits made since that save', async () => {
+      const { updateCalls } = await retryWithNewName();
+
+      expect(updateCalls[0]?.body).toMatchObject({ name: 'Casa Nova' });
+    });
+  });
 });
 
 describe('a stored place', () => {

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toast } from '@/lib/toast';
 import { showFormError } from '@/services/error-messages';
+import { createIdempotencyKey } from '@/services/idempotency';
 import {
   cachePlace,
   createPlace,
@@ -35,11 +36,21 @@ export function useSavePlace({ placeId, form, photos, onSaved }: SaveOptions) {
   const { t } = useTranslation('places');
   // A new place exists before its photos do. A retry must update it, not create another.
   const [storedId, setStoredId] = useState(placeId);
+  const idempotencyKey = useRef<string>(undefined);
+
+  async function saveNewPlace(values: PlaceFormOutput) {
+    const body = buildPlaceInput(values);
+    const isRetry = idempotencyKey.current !== undefined;
+    idempotencyKey.current = idempotencyKey.current ?? createIdempotencyKey();
+    const place = await createPlace(body, idempotencyKey.current);
+    // A retry can return the place that an earlier attempt stored, without the edits since then.
+    return isRetry ? updatePlace(place.id, body) : place;
+  }
 
   async function savePlace(values: PlaceFormOutput) {
     const place = storedId
       ? await updatePlace(storedId, getChanges(values, form.formState.defaultValues ?? {}))
-      : await createPlace(buildPlaceInput(values));
+      : await saveNewPlace(values);
     setStoredId(place.id);
     cachePlace(place);
     form.reset(getFormValues(place));

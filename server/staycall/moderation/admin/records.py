@@ -24,7 +24,7 @@ PLACE_HIDING_CONSEQUENCE = (
 )
 REVIEW_HIDING_CONSEQUENCE = "Only its author will see the review, and it leaves the rating."
 
-_COMPUTED_POSITION_FIELDS = ("unit_x", "unit_y", "unit_z")
+_INTERNAL_FIELDS = ("unit_x", "unit_y", "unit_z", "idempotency_key")
 
 
 @admin.register(User)
@@ -58,7 +58,7 @@ class PlaceAdmin(ReadOnlyAdmin):
     user_fields = ("host",)
     search_fields = ("name",)
     search_help_text = "An id, the host's e-mail address or part of a name."
-    exclude = _COMPUTED_POSITION_FIELDS
+    exclude = _INTERNAL_FIELDS
     readonly_fields = ("id", "render_photos_link")
     actions = (
         build_action(
@@ -105,7 +105,7 @@ class StayRequestAdmin(ReadOnlyAdmin):
     list_select_related = ("traveller",)
     user_fields = ("traveller",)
     search_help_text = "An id or the traveller's e-mail address."
-    exclude = (*_COMPUTED_POSITION_FIELDS, "idempotency_key")
+    exclude = _INTERNAL_FIELDS
     readonly_fields = ("id",)
 
 

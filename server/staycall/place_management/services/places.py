@@ -6,12 +6,12 @@ from django.db import transaction
 from django.db.models import F
 from django.utils import timezone
 
+from staycall.accounts.errors import require_complete_profile
 from staycall.accounts.locks import lock_active_user
 from staycall.accounts.models import User
 from staycall.core.errors import ConflictError, LimitExceededError
 from staycall.core.masking import mask_contacts
-from staycall.geo.cities import find_nearest_city
-from staycall.geo.time_zones import get_time_zone
+from staycall.geo.pins import describe_pin
 from staycall.place_management.approximate_position import (
     PublishedSite,
     Site,
@@ -49,16 +49,27 @@ DUPLICATED_FIELDS = (
 
 
 def create_place(
-    *, host: User, name: str, lat: float, lng: float, address: str, max_guests: int, **details: Any
+    *,
+    host: User,
+    name: str,
+    lat: float,
+    lng: float,
+    address: str,
+    max_guests: int,
+    idempotency_key: str | None = None,
+    **details: Any,
 ) -> Place:
-    """Create a place in the host's currency. `details` are other editable fields of Place."""
-    fields = _mask_public_text({"name": name, **details}, host) | _describe_pin(lat, lng)
+    """Create a place in the host's currency. Repeating `idempotency_key` returns it.
+
+    `details` are other editable fields of Place.
+    """
+    fields = _mask_public_text({"name": name, **details}, host) | _build_pin_fields(lat, lng)
     with transaction.atomic():
         host = lock_active_user(host.id)
-        if not host.is_profile_complete:
-            raise ConflictError(
-                "Finish your profile before you add a place.", code="profile_incomplete"
-            )
+        repeated_places = filter_own_places(host).filter(idempotency_key=idempotency_key)
+        if idempotency_key and (repeated_place := repeated_places.first()):
+            return repeated_place
+        require_complete_profile(host)
         if filter_own_places(host).count() >= MAX_PLACES_PER_HOST:
             raise LimitExceededError("An account can have up to 1,000 places.", code="place_limit")
         return Place.objects.create(
@@ -66,6 +77,7 @@ def create_place(
             currency=host.currency,
             address=address,
             max_guests=max_guests,
+            idempotency_key=idempotency_key,
             **fields,
             **_choose_approximate_fields(host, Site(lat, lng, address)),
         )
@@ -75,7 +87,7 @@ def update_place(*, host: User, place_id: UUID, **changes: Any) -> Place:
     """Apply `changes`, which hold both `lat` and `lng` or neither, and withdraw what they end."""
     changes = _mask_public_text(changes, host)
     if "lat" in changes:
-        changes |= _describe_pin(changes["lat"], changes["lng"])
+        changes |= _build_pin_fields(changes["lat"], changes["lng"])
 
     with transaction.atomic():
         # Serializes the choice of approximate positions among the host's places.
@@ -143,6 +155,7 @@ def erase_places(*, place_ids: Collection[UUID]) -> None:
         address="",
         arrival_instructions="",
         description="",
+        idempotency_key=None,
     )
 
 
@@ -168,15 +181,9 @@ def _mask_public_text(fields: dict[str, Any], host: User) -> dict[str, Any]:
     }
 
 
-def _describe_pin(lat: float, lng: float) -> dict[str, Any]:
-    """Return the fields that follow from a pin. The first call loads the city list."""
-    city = find_nearest_city(lat, lng)
-    return {
-        "lat": lat,
-        "lng": lng,
-        "time_zone": get_time_zone(lat, lng),
-        "city_name": city.name if city else "",
-    }
+def _build_pin_fields(lat: float, lng: float) -> dict[str, Any]:
+    pin = describe_pin(lat, lng)
+    return {"lat": lat, "lng": lng, "time_zone": pin.time_zone, "city_name": pin.city_name}
 
 
 def _choose_approximate_fields(host: User, site: Site) -> dict[str, float]:

@@ -46,7 +46,7 @@ def test_currency_comes_from_the_account(host_client):
 
 @pytest.mark.django_db
 def test_create_needs_a_complete_profile(create_client):
-    client = create_client(UserFactory(phone="", country="", currency=""))
+    client = create_client(UserFactory(phone="", country=""))
 
     assert get_error(client.post("/places", REQUIRED_FIELDS)) == (409, "profile_incomplete", None)
 
@@ -92,6 +92,30 @@ def test_update_masks_contacts(host_client, place):
     assert response.json()["description"] == "Ask •••••"
 
 
+def test_repeated_idempotency_key_returns_the_first_place(host_client):
+    first = host_client.post("/places", REQUIRED_FIELDS, headers={"Idempotency-Key": "key"})
+
+    second = host_client.post("/places", REQUIRED_FIELDS, headers={"Idempotency-Key": "key"})
+
+    assert (second.json(), Place.objects.count()) == (first.json(), 1)
+
+
+def test_another_hosts_idempotency_key_is_unrelated(host_client):
+    PlaceFactory(idempotency_key="key")
+
+    host_client.post("/places", REQUIRED_FIELDS, headers={"Idempotency-Key": "key"})
+
+    assert Place.objects.count() == 2
+
+
+def test_idempotency_key_of_a_deleted_place_creates_a_new_one(host_client, host):
+    delete_place(host=host, place_id=PlaceFactory(host=host, idempotency_key="key").id)
+
+    response = host_client.post("/places", REQUIRED_FIELDS, headers={"Idempotency-Key": "key"})
+
+    assert response.status_code == 201
+
+
 def test_place_1001_is_refused(host_client, host):
     Place.objects.bulk_create(PlaceFactory.build_batch(1000, host=host))
 
@@ -132,7 +156,7 @@ def test_list_holds_own_places_newest_first(host_client, host, clock):
         ("active=false", "Garden Studio"),
     ],
 )
-def test_list_filters(host_client, host, query, expected_name):
+def test_list_is_filtered_by_text_and_by_state(host_client, host, query, expected_name):
     PlaceFactory(host=host, name="Ribeira Loft", address="Rua das Flores 1", city_name="Porto")
     PlaceFactory(host=host, name="Garden Studio", active=False)
 
