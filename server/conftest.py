@@ -5,6 +5,7 @@ import time_machine
 from rest_framework.test import APIClient
 
 from staycall.accounts.tests.factories import UserFactory
+from staycall.stay_requests.tests.factories import PlaceResponseFactory
 
 
 @pytest.fixture(autouse=True)
@@ -40,6 +41,22 @@ def traveller(db):
 @pytest.fixture
 def host(db):
     return UserFactory(display_name="Inês")
+
+
+@pytest.fixture
+def traveller_client(create_client, traveller):
+    return create_client(traveller)
+
+
+@pytest.fixture
+def host_client(create_client, host):
+    return create_client(host)
+
+
+@pytest.fixture
+def offer(traveller, host):
+    """The accepted response of a place of `host` to a request by `traveller`."""
+    return PlaceResponseFactory(state="accepted", request__traveller=traveller, place__host=host)
 
 
 def pytest_addoption(parser):

@@ -35,7 +35,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PasswordSignInRequest'
+              $ref: '#/components/schemas/PasswordSignInInputRequest'
         required: true
       security:
       - {}
@@ -80,7 +80,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SignInMailRequest'
+              $ref: '#/components/schemas/SignInMailInputRequest'
         required: true
       security:
       - {}
@@ -104,7 +104,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/LinkSignInRequest'
+              $ref: '#/components/schemas/LinkSignInInputRequest'
       security:
       - {}
       responses:
@@ -130,7 +130,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SignUpRequest'
+              $ref: '#/components/schemas/SignUpInputRequest'
         required: true
       security:
       - {}
@@ -472,7 +472,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/DeviceRequest'
+              $ref: '#/components/schemas/DeviceInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -781,7 +781,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/AnswerBatchRequest'
+              $ref: '#/components/schemas/AnswerBatchInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -804,7 +804,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PassBatchRequest'
+              $ref: '#/components/schemas/PassBatchInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -869,7 +869,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedProfileRequest'
+              $ref: '#/components/schemas/PatchedProfileInputRequest'
       security:
       - knoxApiToken: []
       responses:
@@ -913,7 +913,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PasswordChangeRequest'
+              $ref: '#/components/schemas/PasswordChangeInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -1020,7 +1020,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PatchedPreferenceChangesRequest'
+              $ref: '#/components/schemas/PatchedPreferencesInputRequest'
       security:
       - knoxApiToken: []
       responses:
@@ -1045,7 +1045,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/MarkNotificationsReadRequest'
+              $ref: '#/components/schemas/NotificationsReadInputRequest'
       security:
       - knoxApiToken: []
       responses:
@@ -1097,6 +1097,13 @@ paths:
                 $ref: '#/components/schemas/ErrorResponse'
     post:
       operationId: create_place
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        description: Repeating a call with the same key returns the record that the
+          first created.
       tags:
       - places
       requestBody:
@@ -1469,7 +1476,7 @@ paths:
         content:
           multipart/form-data:
             schema:
-              $ref: '#/components/schemas/PhotoUploadRequest'
+              $ref: '#/components/schemas/PhotoUploadInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -1531,7 +1538,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/PhotoOrderRequest'
+              $ref: '#/components/schemas/PhotoOrderInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -1577,7 +1584,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/NewReportRequest'
+              $ref: '#/components/schemas/ReportInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -2170,7 +2177,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/ReadPositionRequest'
+              $ref: '#/components/schemas/ReadPositionInputRequest'
         required: true
       security:
       - knoxApiToken: []
@@ -2268,18 +2275,18 @@ components:
       - counter
       - pass
       type: string
-    AnswerBatchRequest:
+    AnswerBatchInputRequest:
       type: object
       properties:
         answers:
           type: array
           items:
-            $ref: '#/components/schemas/AnswerRequest'
+            $ref: '#/components/schemas/AnswerInputRequest'
           maxItems: 1000
           minItems: 1
       required:
       - answers
-    AnswerRequest:
+    AnswerInputRequest:
       type: object
       properties:
         response_id:
@@ -2648,7 +2655,7 @@ components:
         last_error:
           nullable: true
           oneOf:
-          - $ref: '#/components/schemas/LastErrorEnum'
+          - $ref: '#/components/schemas/FeedErrorCodeEnum'
           - $ref: '#/components/schemas/NullEnum'
         night_count:
           type: integer
@@ -2850,12 +2857,7 @@ components:
       - name
       - url
       - usage
-    DevicePlatformEnum:
-      enum:
-      - ios
-      - android
-      type: string
-    DeviceRequest:
+    DeviceInputRequest:
       type: object
       properties:
         token:
@@ -2867,6 +2869,11 @@ components:
       required:
       - platform
       - token
+    DevicePlatformEnum:
+      enum:
+      - ios
+      - android
+      type: string
     ErrorDetail:
       type: object
       properties:
@@ -2895,6 +2902,16 @@ components:
       required:
       - errors
       - type
+    FeedErrorCodeEnum:
+      enum:
+      - unreachable
+      - forbidden_address
+      - timeout
+      - too_large
+      - http_error
+      - invalid_calendar
+      - recurring_events
+      type: string
     Health:
       type: object
       properties:
@@ -3109,16 +3126,6 @@ components:
           nullable: true
       required:
       - city
-    LastErrorEnum:
-      enum:
-      - unreachable
-      - forbidden_address
-      - timeout
-      - too_large
-      - http_error
-      - invalid_calendar
-      - recurring_events
-      type: string
     LinkSession:
       type: object
       properties:
@@ -3131,7 +3138,7 @@ components:
       required:
       - token
       - was_password_revoked
-    LinkSignInRequest:
+    LinkSignInInputRequest:
       type: object
       description: Either the `token` of the mailed link, or the `email` and the mailed
         `code`.
@@ -3149,13 +3156,6 @@ components:
           type: string
           minLength: 1
           maxLength: 256
-    MarkNotificationsReadRequest:
-      type: object
-      properties:
-        newest_id:
-          type: string
-          format: uuid
-          description: Notifications newer than this one stay unread.
     Message:
       type: object
       properties:
@@ -3216,31 +3216,6 @@ components:
       - body
       - created_at
       - sender_id
-    NewReportReasonEnum:
-      enum:
-      - scam
-      - abuse
-      - misleading
-      - unsafe
-      - other
-      type: string
-    NewReportRequest:
-      type: object
-      properties:
-        target_type:
-          $ref: '#/components/schemas/TargetTypeEnum'
-        target_id:
-          type: string
-          format: uuid
-        reason:
-          $ref: '#/components/schemas/NewReportReasonEnum'
-        details:
-          type: string
-          maxLength: 1000
-      required:
-      - reason
-      - target_id
-      - target_type
     Notification:
       type: object
       properties:
@@ -3394,6 +3369,13 @@ components:
       - nightly_minor
       - place_name
       - traveller_name
+    NotificationsReadInputRequest:
+      type: object
+      properties:
+        newest_id:
+          type: string
+          format: uuid
+          description: Notifications newer than this one stay unread.
     NullEnum:
       enum:
       - null
@@ -3475,7 +3457,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Photo'
           nullable: true
-          readOnly: true
         city_name:
           type: string
         lat:
@@ -3580,7 +3561,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Photo'
           nullable: true
-          readOnly: true
         city_name:
           type: string
         lat:
@@ -3835,7 +3815,7 @@ components:
         next:
           type: string
           nullable: true
-    PassBatchRequest:
+    PassBatchInputRequest:
       type: object
       properties:
         request_ids:
@@ -3847,7 +3827,7 @@ components:
           minItems: 1
       required:
       - request_ids
-    PasswordChangeRequest:
+    PasswordChangeInputRequest:
       type: object
       properties:
         current_password:
@@ -3861,7 +3841,7 @@ components:
           maxLength: 256
       required:
       - new_password
-    PasswordSignInRequest:
+    PasswordSignInInputRequest:
       type: object
       properties:
         email:
@@ -3948,7 +3928,7 @@ components:
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9](\.[0-9]+)?)?$
         active:
           type: boolean
-    PatchedPreferenceChangesRequest:
+    PatchedPreferencesInputRequest:
       type: object
       properties:
         push_new_requests:
@@ -3982,7 +3962,7 @@ components:
           format: int64
           nullable: true
           description: Applies to requests in the account's currency.
-    PatchedProfileRequest:
+    PatchedProfileInputRequest:
       type: object
       properties:
         display_name:
@@ -4014,7 +3994,7 @@ components:
       - id
       - large_url
       - thumbnail_url
-    PhotoOrderRequest:
+    PhotoOrderInputRequest:
       type: object
       properties:
         photo_ids:
@@ -4026,7 +4006,7 @@ components:
           maxItems: 12
       required:
       - photo_ids
-    PhotoUploadRequest:
+    PhotoUploadInputRequest:
       type: object
       properties:
         file:
@@ -4126,7 +4106,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Photo'
           nullable: true
-          readOnly: true
         city_name:
           type: string
         max_guests:
@@ -4268,7 +4247,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Photo'
           nullable: true
-          readOnly: true
       required:
       - cover_photo
       - id
@@ -4289,7 +4267,6 @@ components:
           allOf:
           - $ref: '#/components/schemas/Photo'
           nullable: true
-          readOnly: true
         city_name:
           type: string
         max_guests:
@@ -4469,7 +4446,7 @@ components:
       - stay_ended
       - user_unavailable
       type: string
-    ReadPositionRequest:
+    ReadPositionInputRequest:
       type: object
       properties:
         sequence:
@@ -4498,6 +4475,31 @@ components:
       required:
       - created_at
       - id
+    ReportInputRequest:
+      type: object
+      properties:
+        target_type:
+          $ref: '#/components/schemas/TargetTypeEnum'
+        target_id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReasonEnum'
+        details:
+          type: string
+          maxLength: 1000
+      required:
+      - reason
+      - target_id
+      - target_type
+    ReportReasonEnum:
+      enum:
+      - scam
+      - abuse
+      - misleading
+      - unsafe
+      - other
+      type: string
     RequestActionEnum:
       enum:
       - cancel
@@ -4841,7 +4843,7 @@ components:
           type: string
       required:
       - token
-    SignInMailRequest:
+    SignInMailInputRequest:
       type: object
       properties:
         email:
@@ -4851,7 +4853,7 @@ components:
           maxLength: 254
       required:
       - email
-    SignUpRequest:
+    SignUpInputRequest:
       type: object
       properties:
         email:
@@ -4918,9 +4920,7 @@ components:
         reach_count:
           type: integer
         counts:
-          allOf:
-          - $ref: '#/components/schemas/ResponseCounts'
-          readOnly: true
+          $ref: '#/components/schemas/ResponseCounts'
         booking:
           allOf:
           - $ref: '#/components/schemas/RequestBooking'

@@ -31,7 +31,7 @@ async def _run_scheduler() -> None:
             await database_sync_to_async(run_periodic_tasks)(tick * TICK_INTERVAL)
 
 
-def with_periodic_tasks(application: AsgiApplication) -> AsgiApplication:
+def add_periodic_tasks(application: AsgiApplication) -> AsgiApplication:
     """Run the scheduler for the lifespan of `application`.
 
     It shares the server's event loop, because the in-memory channel layer wakes no other.

@@ -14,7 +14,7 @@ from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.models import OFFER_STATES, PlaceResponse, StayRequest
 from staycall.stay_requests.services.answers import Answer, answer_responses, decline_offer
 from staycall.stay_requests.services.closing import cancel_request
-from staycall.stay_requests.tests.builders import send_request
+from staycall.stay_requests.tests.factories import send_request
 
 
 def create_places():

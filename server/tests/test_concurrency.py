@@ -15,7 +15,7 @@ from staycall.core.tests.concurrency import run_concurrently
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.models import StayRequest
 from staycall.stay_requests.services.answers import Answer, answer_responses
-from staycall.stay_requests.tests.builders import send_request
+from staycall.stay_requests.tests.factories import send_request
 from tests.invariants import assert_invariants
 from tests.operations import OPERATIONS, create_places
 

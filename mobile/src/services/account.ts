@@ -26,7 +26,7 @@ export function useAbout() {
 
 export function useUpdateProfile() {
   return useMutation({
-    mutationFn: (body: Schemas['PatchedProfileRequest']) => unwrap(api.PATCH('/me', { body })),
+    mutationFn: (body: Schemas['PatchedProfileInputRequest']) => unwrap(api.PATCH('/me', { body })),
     onSuccess: (user) => {
       setCurrentUser(user);
       // The minimum budget is in the country's currency, and reviews show the name.
@@ -37,7 +37,7 @@ export function useUpdateProfile() {
 
 export function useChangePassword() {
   return useMutation({
-    mutationFn: (body: Schemas['PasswordChangeRequest']) =>
+    mutationFn: (body: Schemas['PasswordChangeInputRequest']) =>
       unwrap(api.PUT('/me/password', { body })),
     // A refusal may mean that the current password has become required since `/me` was loaded.
     onSettled: () => void invalidateResources('me'),

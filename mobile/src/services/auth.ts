@@ -16,7 +16,7 @@ async function revokeToken(token: string | null): Promise<void> {
 
 export function useSignUp() {
   return useMutation({
-    mutationFn: async (body: Schemas['SignUpRequest']) => {
+    mutationFn: async (body: Schemas['SignUpInputRequest']) => {
       const { token } = await unwrap(api.POST('/auth/signup', { body }));
       return startSession(token);
     },
@@ -25,7 +25,7 @@ export function useSignUp() {
 
 export function useSignInWithPassword() {
   return useMutation({
-    mutationFn: async (body: Schemas['PasswordSignInRequest']) => {
+    mutationFn: async (body: Schemas['PasswordSignInInputRequest']) => {
       const { token } = await unwrap(api.POST('/auth/login', { body }));
       return startSession(token);
     },

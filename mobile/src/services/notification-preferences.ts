@@ -7,7 +7,7 @@ import { queryKeys } from './query-keys';
 import type { Schemas } from './types';
 
 export type NotificationPreferences = Schemas['NotificationPreferences'];
-export type PreferenceChanges = Schemas['PatchedPreferenceChangesRequest'];
+export type PreferenceChanges = Schemas['PatchedPreferencesInputRequest'];
 
 const UPDATE_KEY = ['update-notification-preferences'];
 

@@ -6,7 +6,7 @@ import { invalidateResources, queryClient } from './query-client';
 import type { Schemas } from './types';
 
 export type BlockedUser = Schemas['BlockedUser'];
-export type NewReport = Schemas['NewReportRequest'];
+export type NewReport = Schemas['ReportInputRequest'];
 
 const BLOCKED_USERS_KEY = ['blocked-users'];
 

@@ -29,7 +29,7 @@ class CurrentUserSerializer(PublicUserSerializer):
         return is_country_locked(user)
 
 
-class ProfileSerializer(serializers.Serializer[Any]):
+class ProfileInputSerializer(serializers.Serializer[Any]):
     display_name = serializers.CharField(required=False, max_length=60)
     phone = serializers.CharField(
         required=False, max_length=40, help_text="International, or national in `country`."

@@ -2,7 +2,7 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.response import Response
 
-from staycall.account_management.serializers import CurrentUserSerializer, ProfileSerializer
+from staycall.account_management.serializers import CurrentUserSerializer, ProfileInputSerializer
 from staycall.account_management.services.deletion import delete_account
 from staycall.account_management.services.profile import update_profile
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
@@ -15,10 +15,14 @@ class CurrentUserView(AuthenticatedView):
         return Response(CurrentUserSerializer(request.user).data)
 
     @extend_schema(
-        operation_id="update_profile", request=ProfileSerializer, responses=CurrentUserSerializer
+        operation_id="update_profile",
+        request=ProfileInputSerializer,
+        responses=CurrentUserSerializer,
     )
     def patch(self, request: AuthenticatedRequest) -> Response:
-        user = update_profile(user=request.user, **validate_input(ProfileSerializer, request.data))
+        user = update_profile(
+            user=request.user, **validate_input(ProfileInputSerializer, request.data)
+        )
         return Response(CurrentUserSerializer(user).data)
 
     @extend_schema(operation_id="delete_account", responses={204: None})

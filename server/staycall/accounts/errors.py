@@ -1,6 +1,9 @@
 from rest_framework import status
 from rest_framework.exceptions import APIException
 
+from staycall.accounts.models import User
+from staycall.core.errors import ConflictError
+
 
 class SignInError(APIException):
     """401: the credentials of a sign-in are wrong, expired or those of a suspended account.
@@ -13,3 +16,8 @@ class SignInError(APIException):
 
     def __init__(self, message: str, *, code: str) -> None:
         super().__init__(message, code)
+
+
+def require_complete_profile(user: User) -> None:
+    if not user.is_profile_complete:
+        raise ConflictError("Complete your profile first.", code="profile_incomplete")

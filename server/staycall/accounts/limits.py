@@ -11,22 +11,25 @@ from staycall.core.rate_limits import RateLimit
 WINDOW = timedelta(minutes=15)
 
 FAILED_SIGN_INS_PER_EMAIL = RateLimit(
-    "too_many_failed_sign_ins",
-    10,
-    WINDOW,
-    "An address can have 10 failed sign-ins in 15 minutes. Try again later, or use a sign-in link.",
+    code="too_many_failed_sign_ins",
+    max_count=10,
+    window=WINDOW,
+    message=(
+        "An address can have 10 failed sign-ins in 15 minutes. "
+        "Try again later, or use a sign-in link."
+    ),
 )
 SIGN_IN_MAILS_PER_EMAIL = RateLimit(
-    "too_many_sign_in_mails",
-    5,
-    WINDOW,
-    "We send an address at most 5 sign-in e-mails in 15 minutes. Use the latest one.",
+    code="too_many_sign_in_mails",
+    max_count=5,
+    window=WINDOW,
+    message="We send an address at most 5 sign-in e-mails in 15 minutes. Use the latest one.",
 )
 
 
 def _build_ip_limit(code: str, max_count: int, counted_calls: str) -> RateLimit:
     message = f"A network can make {max_count} {counted_calls} in 15 minutes. Try again later."
-    return RateLimit(code, max_count, WINDOW, message)
+    return RateLimit(code=code, max_count=max_count, window=WINDOW, message=message)
 
 
 @contextmanager

@@ -22,21 +22,21 @@ class PasswordField(serializers.CharField):
         super().__init__(max_length=MAX_SECRET_LENGTH, trim_whitespace=False, **kwargs)
 
 
-class SignUpSerializer(serializers.Serializer[Any]):
+class SignUpInputSerializer(serializers.Serializer[Any]):
     email = EmailField()
     password = PasswordField(validators=[validate_password])
 
 
-class PasswordSignInSerializer(serializers.Serializer[Any]):
+class PasswordSignInInputSerializer(serializers.Serializer[Any]):
     email = EmailField()
     password = PasswordField()
 
 
-class SignInMailSerializer(serializers.Serializer[Any]):
+class SignInMailInputSerializer(serializers.Serializer[Any]):
     email = EmailField()
 
 
-class LinkSignInSerializer(serializers.Serializer[Any]):
+class LinkSignInInputSerializer(serializers.Serializer[Any]):
     """Either the `token` of the mailed link, or the `email` and the mailed `code`."""
 
     token = serializers.CharField(required=False, max_length=MAX_SECRET_LENGTH)
@@ -49,7 +49,7 @@ class LinkSignInSerializer(serializers.Serializer[Any]):
         return attrs
 
 
-class PasswordChangeSerializer(serializers.Serializer[Any]):
+class PasswordChangeInputSerializer(serializers.Serializer[Any]):
     current_password = PasswordField(
         default="", allow_blank=True, help_text="Needed while is_current_password_required."
     )

@@ -8,19 +8,7 @@ from staycall.accounts.errors import SignInError
 from staycall.accounts.models import User
 from staycall.accounts.tasks import send_sign_in_mail
 from staycall.core.database import lock_rows
-from staycall.core.errors import FieldError
-from staycall.core.outages import ServiceUnavailableError
-
-
-def create_user(*, email: str, password: str) -> User:
-    password_hash = make_password(password)
-    try:
-        with transaction.atomic():
-            return User.objects.create(email=email, password=password_hash)
-    except IntegrityError as error:
-        raise FieldError(
-            "email", "This address already has an account. Sign in instead.", code="email_taken"
-        ) from error
+from staycall.core.errors import FieldError, ServiceUnavailableError
 
 
 def create_session_token(user: User) -> str:
@@ -36,10 +24,16 @@ def create_session_token(user: User) -> str:
     return str(token)
 
 
-@transaction.atomic
 def sign_up(*, email: str, password: str) -> str:
     """Create an account and return its first bearer token."""
-    return create_session_token(create_user(email=email, password=password))
+    password_hash = make_password(password)
+    try:
+        with transaction.atomic():
+            return create_session_token(User.objects.create(email=email, password=password_hash))
+    except IntegrityError as error:
+        raise FieldError(
+            "email", "This address already has an account. Sign in instead.", code="email_taken"
+        ) from error
 
 
 def sign_in_with_password(*, email: str, password: str) -> str:

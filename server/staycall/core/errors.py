@@ -37,3 +37,12 @@ class LimitExceededError(APIException):
     def __init__(self, message: str, *, code: str, wait: float | None = None) -> None:
         super().__init__(message, code)
         self.wait = wait
+
+
+class ServiceUnavailableError(APIException):
+    """503: the call can be repeated. `wait` becomes the Retry-After header."""
+
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_detail = "Staycall is busy right now. Please try again in a moment."
+    default_code = "temporarily_unavailable"
+    wait = 2

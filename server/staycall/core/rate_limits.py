@@ -12,7 +12,7 @@ from staycall.core.errors import LimitExceededError
 from staycall.core.models import RateLimitCounter
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, kw_only=True)
 class RateLimit:
     """At most `max_count` calls per subject in a `window` that starts with the first call."""
 

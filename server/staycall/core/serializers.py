@@ -21,9 +21,11 @@ IDEMPOTENCY_KEY_PARAMETER = OpenApiParameter(
 )
 
 
-def validate_input(serializer_class: type[serializers.Serializer[Any]], data: Any) -> Any:
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: Any, *, partial: bool = False
+) -> Any:
     """Return the validated form of `data`, or raise a 400 with its field errors."""
-    serializer = serializer_class(data=data)
+    serializer = serializer_class(data=data, partial=partial)
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data
 
@@ -91,3 +93,9 @@ class CurrencySerializer(serializers.Serializer[Any]):
 
 class HealthSerializer(serializers.Serializer[Any]):
     status = serializers.CharField()
+
+
+class ReadinessSerializer(serializers.Serializer[Any]):
+    is_broker_reachable = serializers.BooleanField(
+        help_text="Without the broker the API works, and notifications wait."
+    )

@@ -9,6 +9,7 @@ from celery import current_app
 from celery.canvas import Signature
 from celery.signals import task_postrun
 from django.db import close_old_connections, transaction
+from kombu.exceptions import OperationalError as BrokerError
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +38,15 @@ def _publish(task: "Signature[Any]") -> None:
         task.apply_async()
     except Exception as error:
         logger.warning("Task %s was not enqueued: %r", task.task, error)
+
+
+def is_broker_reachable() -> bool:
+    try:
+        with current_app.connection_for_write() as broker:
+            broker.ensure_connection(max_retries=0)
+    except BrokerError:
+        return False
+    return True
 
 
 @task_postrun.connect

@@ -1,4 +1,5 @@
 from babel.numbers import get_currency_name
+from django.db import connection
 from django.http import HttpRequest, JsonResponse
 from drf_spectacular.utils import extend_schema
 from rest_framework.permissions import AllowAny
@@ -7,7 +8,8 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from staycall.core.money import get_currency_exponent, list_currencies
-from staycall.core.serializers import CurrencySerializer, HealthSerializer
+from staycall.core.serializers import CurrencySerializer, HealthSerializer, ReadinessSerializer
+from staycall.core.task_queue import is_broker_reachable
 
 
 class PublicView(APIView):
@@ -22,6 +24,15 @@ class LivenessView(PublicView):
     def get(self, request: Request) -> Response:
         """Answer while the process runs, without using any other service."""
         return Response({"status": "ok"})
+
+
+class ReadinessView(PublicView):
+    @extend_schema(operation_id="get_readiness", responses=ReadinessSerializer)
+    def get(self, request: Request) -> Response:
+        """Answer 200 while the database answers, and 503 otherwise."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
+        return Response({"is_broker_reachable": is_broker_reachable()})
 
 
 class CurrencyListView(APIView):

@@ -9,7 +9,7 @@ from staycall.geo.cities import City
 MAX_QUERY_LENGTH = 100
 
 
-class CitySearchInputSerializer(serializers.Serializer[Any]):
+class CitySearchQuerySerializer(serializers.Serializer[Any]):
     query = serializers.CharField(max_length=MAX_QUERY_LENGTH)
 
 
@@ -36,7 +36,7 @@ class IpLookupSerializer(serializers.Serializer[Any]):
     city = IpCitySerializer(allow_null=True)
 
 
-class PinInputSerializer(serializers.Serializer[Any]):
+class PinQuerySerializer(serializers.Serializer[Any]):
     lat = LatitudeField()
     lng = LongitudeField()
 

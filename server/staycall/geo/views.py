@@ -5,18 +5,18 @@ from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.core.client_ip import get_client_ip
-from staycall.core.money import FALLBACK_CURRENCY, get_country_currency
 from staycall.core.serializers import validate_input
-from staycall.geo.cities import find_nearest_city, search_cities
+from staycall.geo.cities import search_cities
 from staycall.geo.ip_location import find_ip_city
+from staycall.geo.pins import describe_pin
 from staycall.geo.serializers import (
-    CitySearchInputSerializer,
+    CitySearchQuerySerializer,
     CitySerializer,
     IpLookupSerializer,
     PinDetailsSerializer,
-    PinInputSerializer,
+    PinQuerySerializer,
 )
-from staycall.geo.time_zones import get_local_date, get_start_of_day, get_time_zone
+from staycall.geo.time_zones import get_local_date, get_start_of_day
 from staycall.places.models import CALENDAR_HORIZON_DAYS
 
 
@@ -25,12 +25,12 @@ class CitySearchView(AuthenticatedView):
 
     @extend_schema(
         operation_id="search_cities",
-        parameters=[CitySearchInputSerializer],
+        parameters=[CitySearchQuerySerializer],
         responses=CitySerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Find cities by the start of their name in any language, best match first."""
-        query = validate_input(CitySearchInputSerializer, request.query_params)["query"]
+        query = validate_input(CitySearchQuerySerializer, request.query_params)["query"]
         cities = search_cities(query, preferred_country=request.user.country)
         return Response(CitySerializer(cities, many=True).data)
 
@@ -46,25 +46,22 @@ class IpCityView(AuthenticatedView):
 class PinDetailsView(AuthenticatedView):
     @extend_schema(
         operation_id="get_pin_details",
-        parameters=[PinInputSerializer],
+        parameters=[PinQuerySerializer],
         responses=PinDetailsSerializer,
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """Return the name, default currency and permitted dates of a request at this pin."""
-        pin = validate_input(PinInputSerializer, request.query_params)
-        city = find_nearest_city(**pin)
-        country_currency = get_country_currency(city.country) if city else None
-        time_zone = get_time_zone(**pin)
-        today = get_local_date(time_zone)
+        pin = describe_pin(**validate_input(PinQuerySerializer, request.query_params))
+        today = get_local_date(pin.time_zone)
         tomorrow = today + timedelta(days=1)
         details = {
-            "city_name": city.name if city else None,
-            "country": city.country if city else None,
-            "time_zone": time_zone,
-            "currency": country_currency or request.user.currency or FALLBACK_CURRENCY,
+            "city_name": pin.city_name or None,
+            "country": pin.country or None,
+            "time_zone": pin.time_zone,
+            "currency": pin.currency or request.user.currency,
             "earliest_check_in": tomorrow,
             "latest_check_in": today + timedelta(days=CALENDAR_HORIZON_DAYS - 1),
             "latest_check_out": today + timedelta(days=CALENDAR_HORIZON_DAYS),
-            "earliest_expires_at": get_start_of_day(tomorrow, time_zone),
+            "earliest_expires_at": get_start_of_day(tomorrow, pin.time_zone),
         }
         return Response(PinDetailsSerializer(details).data)

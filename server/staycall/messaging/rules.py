@@ -17,12 +17,12 @@ class ReadOnlyReason(models.TextChoices):
     USER_UNAVAILABLE = "user_unavailable", "You can no longer write to this person."
 
 
-def find_booking(response: PlaceResponse) -> Booking | None:
+def _find_booking(response: PlaceResponse) -> Booking | None:
     return getattr(response, "booking", None)
 
 
 def has_confirmed_booking(response: PlaceResponse) -> bool:
-    booking = find_booking(response)
+    booking = _find_booking(response)
     return booking is not None and booking.current_state == BookingState.CONFIRMED
 
 
@@ -30,7 +30,7 @@ def get_read_only_reason(response: PlaceResponse) -> ReadOnlyReason | None:
     """Return why the thread of `response` takes no new message, or None if it does."""
     if has_confirmed_booking(response):
         return None
-    booking = find_booking(response)
+    booking = _find_booking(response)
     if booking and booking.completes_at <= timezone.now():
         return ReadOnlyReason.STAY_ENDED
     traveller, host = response.request.traveller, response.host

@@ -38,7 +38,7 @@ class MessageQuerySerializer(serializers.Serializer[Any]):
     )
 
 
-class ReadPositionSerializer(serializers.Serializer[Any]):
+class ReadPositionInputSerializer(serializers.Serializer[Any]):
     sequence = serializers.IntegerField(min_value=1, max_value=MAX_SEQUENCE)
 
 

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
@@ -10,7 +9,6 @@ from staycall.accounts.models import User
 from staycall.core.database import lock_rows
 from staycall.core.errors import ConflictError
 from staycall.core.masking import mask_contacts
-from staycall.core.rate_limits import RateLimit
 from staycall.messaging.models import READ_SEQUENCE_FIELDS, Message, Thread
 from staycall.messaging.rules import get_read_only_reason, has_confirmed_booking
 from staycall.messaging.selectors import filter_thread_responses, filter_user_threads
@@ -23,13 +21,6 @@ from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
 from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors.responses import filter_accessible_responses
-
-MESSAGE_RATE_LIMIT = RateLimit(
-    code="message_limit",
-    max_count=60,
-    window=timedelta(minutes=1),
-    message="You can send 60 messages a minute. Wait a moment and try again.",
-)
 
 
 @transaction.atomic

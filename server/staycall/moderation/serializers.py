@@ -5,7 +5,7 @@ from rest_framework import serializers
 from staycall.moderation.models import MAX_REPORT_DETAILS_LENGTH, ReportReason, ReportTarget
 
 
-class NewReportSerializer(serializers.Serializer[Any]):
+class ReportInputSerializer(serializers.Serializer[Any]):
     target_type = serializers.ChoiceField(ReportTarget.choices)
     target_id = serializers.UUIDField()
     reason = serializers.ChoiceField(ReportReason.choices)

@@ -5,12 +5,10 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from staycall.accounts.models import Role
-from staycall.core.money import FALLBACK_CURRENCY, get_currency_exponent
 from staycall.core.serializers import CurrencyExponentField, NightlyAmountField
 from staycall.notifications.models import (
     DevicePlatform,
     NotificationKind,
-    NotificationPreferences,
 )
 from staycall.notifications.selectors import MAX_UNREAD_COUNT
 
@@ -45,7 +43,7 @@ class NotificationSerializer(serializers.Serializer[Any]):
     subject = NotificationSubjectSerializer()
 
 
-class MarkNotificationsReadSerializer(serializers.Serializer[Any]):
+class NotificationsReadInputSerializer(serializers.Serializer[Any]):
     newest_id = serializers.UUIDField(
         required=False, help_text="Notifications newer than this one stay unread."
     )
@@ -62,7 +60,7 @@ class BadgesSerializer(serializers.Serializer[Any]):
     unread_notification_count = serializers.IntegerField(help_text=f"At most {MAX_UNREAD_COUNT}.")
 
 
-class PreferenceChangesSerializer(serializers.Serializer[Any]):
+class PreferencesInputSerializer(serializers.Serializer[Any]):
     push_new_requests = serializers.BooleanField()
     push_offers = serializers.BooleanField()
     push_bookings = serializers.BooleanField()
@@ -84,17 +82,11 @@ class PreferenceChangesSerializer(serializers.Serializer[Any]):
         return time_zone
 
 
-class NotificationPreferencesSerializer(PreferenceChangesSerializer):
-    currency = serializers.SerializerMethodField()
-    currency_exponent = serializers.SerializerMethodField()
-
-    def get_currency(self, preferences: NotificationPreferences) -> str:
-        return preferences.user.currency or FALLBACK_CURRENCY
-
-    def get_currency_exponent(self, preferences: NotificationPreferences) -> int:
-        return get_currency_exponent(self.get_currency(preferences))
+class NotificationPreferencesSerializer(PreferencesInputSerializer):
+    currency = serializers.CharField(source="user.currency", read_only=True)
+    currency_exponent = CurrencyExponentField(source="user.currency")
 
 
-class DeviceSerializer(serializers.Serializer[Any]):
+class DeviceInputSerializer(serializers.Serializer[Any]):
     token = serializers.CharField(max_length=MAX_DEVICE_TOKEN_LENGTH)
     platform = serializers.ChoiceField(DevicePlatform.choices)

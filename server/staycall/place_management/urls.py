@@ -19,8 +19,8 @@ place_patterns = [
 urlpatterns = [
     path("places", places.PlaceListView.as_view()),
     path("places/counts", places.PlaceCountsView.as_view()),
-    path("places/<uuid:pk>", places.PlaceView.as_view()),
-    path("places/<uuid:pk>/", include(place_patterns)),
+    path("places/<uuid:id>", places.PlaceView.as_view()),
+    path("places/<uuid:id>/", include(place_patterns)),
     path("media/photos/<uuid:photo_id>-thumbnail.jpg", photos.serve_photo, {"size": "thumbnail"}),
     path("media/photos/<uuid:photo_id>-large.jpg", photos.serve_photo, {"size": "large"}),
 ]

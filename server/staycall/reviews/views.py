@@ -7,13 +7,19 @@ from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.core.serializers import validate_input
-from staycall.reviews import selectors, services
+from staycall.reviews.selectors import (
+    list_guest_reviews,
+    list_place_reviews,
+    list_received_reviews,
+    list_written_reviews,
+)
 from staycall.reviews.serializers import (
     OwnReviewQuerySerializer,
     OwnReviewSerializer,
     ReviewInputSerializer,
     ReviewSerializer,
 )
+from staycall.reviews.services import create_review
 from staycall.stay_requests.selectors.inbox import filter_received_requests
 from staycall.stay_requests.selectors.responses import filter_accessible_responses
 
@@ -26,7 +32,7 @@ class BookingReviewsView(AuthenticatedView):
     )
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         fields = validate_input(ReviewInputSerializer, request.data)
-        review = services.create_review(author=request.user, booking_id=id, **fields)
+        review = create_review(author=request.user, booking_id=id, **fields)
         return Response(OwnReviewSerializer(review).data, status=status.HTTP_201_CREATED)
 
 
@@ -39,9 +45,9 @@ class OwnReviewListView(AuthenticatedView):
     def get(self, request: AuthenticatedRequest) -> Response:
         query = validate_input(OwnReviewQuerySerializer, request.query_params)
         if query["direction"] == "written":
-            reviews = selectors.list_written_reviews(request.user)
+            reviews = list_written_reviews(request.user)
         else:
-            reviews = selectors.list_received_reviews(request.user)
+            reviews = list_received_reviews(request.user)
         return self.render_page(self.get_page(reviews), OwnReviewSerializer)
 
 
@@ -50,7 +56,7 @@ class PlaceReviewListView(AuthenticatedView):
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """List the published reviews of the place behind a response."""
         response = get_object_or_404(filter_accessible_responses(request.user), id=id)
-        reviews = selectors.list_place_reviews(response.place_id)
+        reviews = list_place_reviews(response.place_id)
         return self.render_page(self.get_page(reviews), ReviewSerializer)
 
 
@@ -59,5 +65,5 @@ class GuestReviewListView(AuthenticatedView):
     def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """List the published reviews of the traveller whose request reached the caller."""
         stay_request = get_object_or_404(filter_received_requests(request.user), id=request_id)
-        reviews = selectors.list_guest_reviews(stay_request.traveller_id)
+        reviews = list_guest_reviews(stay_request.traveller_id)
         return self.render_page(self.get_page(reviews), ReviewSerializer)

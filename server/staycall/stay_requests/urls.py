@@ -1,6 +1,6 @@
-from django.urls import include, path
+from django.urls import path
 
-from staycall.stay_requests.views import reach, requests, responses
+from staycall.stay_requests.views import inbox, reach, requests, responses
 
 urlpatterns = [
     path("requests", requests.RequestListView.as_view()),
@@ -14,5 +14,10 @@ urlpatterns = [
     path("responses/<uuid:id>/counter", responses.ResponseCounterView.as_view()),
     path("responses/<uuid:id>/pass", responses.ResponsePassView.as_view()),
     path("responses/<uuid:id>/decline", responses.ResponseDeclineView.as_view()),
-    path("", include("staycall.stay_requests.inbox_urls")),
+    path("inbox", inbox.InboxView.as_view()),
+    path("inbox/places", inbox.InboxPlaceListView.as_view()),
+    path("inbox/answers", inbox.AnswerBatchView.as_view()),
+    path("inbox/pass", inbox.PassBatchView.as_view()),
+    path("inbox/<uuid:request_id>", inbox.InboxRequestView.as_view()),
+    path("inbox/<uuid:request_id>/responses", inbox.HostResponseListView.as_view()),
 ]

@@ -11,7 +11,7 @@ from django.test import Client, TestCase
 from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 
 from staycall.accounts.tests.api import PASSWORD
-from staycall.place_management.tests.images import build_image_file
+from staycall.place_management.tests.factories import build_image_file
 from staycall.places.tests.factories import LISBON
 from tests.api.schema import OPERATIONS
 

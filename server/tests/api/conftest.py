@@ -3,7 +3,7 @@ import logging
 import pytest
 
 from staycall.place_management.services import feed_import
-from staycall.place_management.tests.calendars import build_calendar
+from staycall.place_management.tests.factories import build_calendar
 from tests.api.calls import build_valid_calls
 from tests.api.marketplace import Marketplace
 

@@ -16,7 +16,7 @@ from staycall.messaging.tests.factories import send_as_host
 from staycall.moderation.services.suspension import suspend_user
 from staycall.notifications.tests.factories import NotificationFactory
 from staycall.place_management.services.photos import add_photo
-from staycall.place_management.tests.images import build_image_file
+from staycall.place_management.tests.factories import build_image_file
 from staycall.places.models import CalendarFeed
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.tests.factories import PlaceResponseFactory, StayRequestFactory

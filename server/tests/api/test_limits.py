@@ -8,11 +8,15 @@ from staycall.bookings.tests.factories import book_stay
 from staycall.core.tests.api import get_error
 from staycall.core.tests.concurrency import run_concurrently
 from staycall.place_management.services.photos import add_photo
-from staycall.place_management.tests.images import build_image_file
+from staycall.place_management.tests.factories import build_image_file
 from staycall.places.models import CalendarFeed
 from staycall.places.tests.factories import PlaceFactory
-from staycall.stay_requests.tests.builders import REACH_BODY, REQUEST_BODY
-from staycall.stay_requests.tests.factories import PlaceResponseFactory, StayRequestFactory
+from staycall.stay_requests.tests.factories import (
+    REACH_BODY,
+    REQUEST_BODY,
+    PlaceResponseFactory,
+    StayRequestFactory,
+)
 
 
 @pytest.fixture

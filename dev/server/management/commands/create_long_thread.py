@@ -1,8 +1,9 @@
+from argparse import ArgumentParser
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.core.management.base import BaseCommand, CommandParser
+from django.core.management import BaseCommand
 from django.db import transaction
 from django.utils import timezone
 
@@ -12,14 +13,14 @@ MESSAGE_INTERVAL = timedelta(minutes=10)
 
 
 class Command(BaseCommand):
-    help = 'Extends a thread to --count messages, named "Message 2", "Message 3" and so on.'
+    help = 'Extend a thread to --count messages, named "Message 2", "Message 3" and so on.'
 
-    def add_arguments(self, parser: CommandParser) -> None:
+    def add_arguments(self, parser: ArgumentParser) -> None:
         parser.add_argument("--response", type=UUID, required=True, help="It must have a thread.")
         parser.add_argument("--count", type=int, required=True)
 
     @transaction.atomic
-    def handle(self, *arguments: Any, response: UUID, count: int, **options: Any) -> None:
+    def handle(self, *args: Any, response: UUID, count: int, **options: Any) -> None:
         thread = Thread.objects.get(response_id=response)
         now = timezone.now()
         thread.messages.update(created_at=now - count * MESSAGE_INTERVAL)

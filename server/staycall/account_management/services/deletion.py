@@ -14,8 +14,8 @@ from staycall.core.database import lock_rows
 from staycall.core.errors import ConflictError
 from staycall.messaging.services import anonymize_messages
 from staycall.notifications.services import delete_notification_data
+from staycall.place_management.selectors import filter_own_places
 from staycall.place_management.services.places import erase_places
-from staycall.places.models import Place
 from staycall.stay_requests.models import RequestState, StayRequest
 from staycall.stay_requests.services.closing import close_user_activity
 
@@ -30,7 +30,7 @@ def delete_account(*, user: User) -> None:
     """
     user = lock_active_user(user.id)
     requests = lock_rows(StayRequest.objects.filter(traveller=user))
-    place_ids = [place.id for place in lock_rows(Place.objects.filter(host=user, deleted_at=None))]
+    place_ids = [place.id for place in lock_rows(filter_own_places(user))]
     # Book needs one of the locks above, so no booking can appear after this check.
     if Booking.objects.filter_participant(user).filter_confirmed().exists():
         raise ConflictError(

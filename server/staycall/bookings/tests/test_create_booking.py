@@ -5,13 +5,11 @@ import pytest
 from staycall.bookings.models import Booking
 from staycall.bookings.tests.factories import book_stay
 from staycall.core.tests.api import get_error
-from staycall.stay_requests.tests.builders import block_nights, get_stored_state
-from staycall.stay_requests.tests.factories import PlaceResponseFactory
-
-
-@pytest.fixture
-def offer(traveller):
-    return PlaceResponseFactory(request__traveller=traveller, state="accepted")
+from staycall.stay_requests.tests.factories import (
+    PlaceResponseFactory,
+    block_nights,
+    get_stored_state,
+)
 
 
 @pytest.fixture

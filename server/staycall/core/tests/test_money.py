@@ -11,7 +11,7 @@ def test_exponent_follows_iso_4217(currency, expected):
 @pytest.mark.parametrize(
     ("country", "expected"), [("PT", "EUR"), ("BG", "EUR"), ("BT", "BTN"), ("AQ", None)]
 )
-def test_country_currency(country, expected):
+def test_country_has_its_current_national_currency(country, expected):
     assert get_country_currency(country) == expected
 
 

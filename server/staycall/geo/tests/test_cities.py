@@ -3,7 +3,7 @@ import pytest
 from staycall.geo.cities import find_nearest_city, search_cities
 
 
-def find_name_and_country(lat: float, lng: float) -> tuple[str, str] | None:
+def find_name_and_country(lat, lng):
     city = find_nearest_city(lat, lng)
     return (city.name, city.country) if city else None
 
@@ -16,29 +16,27 @@ def find_name_and_country(lat: float, lng: float) -> tuple[str, str] | None:
         pytest.param(40.758, -73.985, ("New York City", "US"), id="Manhattan"),
     ],
 )
-def test_district_is_named_after_its_city(
-    lat: float, lng: float, expected: tuple[str, str]
-) -> None:
+def test_district_is_named_after_its_city(lat, lng, expected):
     assert find_name_and_country(lat, lng) == expected
 
 
-def test_town_outside_a_large_city_keeps_its_name() -> None:
+def test_town_outside_a_large_city_keeps_its_name():
     assert find_name_and_country(38.797, -9.39) == ("Sintra", "PT")
 
 
-def test_large_city_beside_a_larger_one_keeps_its_name() -> None:
+def test_large_city_beside_a_larger_one_keeps_its_name():
     assert find_name_and_country(35.44, 139.64) == ("Yokohama", "JP")
 
 
-def test_large_city_does_not_extend_across_a_border() -> None:
+def test_large_city_does_not_extend_across_a_border():
     assert find_name_and_country(48.573, 7.815) == ("Kehl", "DE")
 
 
-def test_countryside_is_named_after_the_closest_city() -> None:
+def test_countryside_is_named_after_the_closest_city():
     assert find_name_and_country(38.62, -7.95) == ("Évora", "PT")
 
 
-def test_open_sea_has_no_city() -> None:
+def test_open_sea_has_no_city():
     assert find_nearest_city(0, -30) is None
 
 
@@ -53,18 +51,18 @@ def test_open_sea_has_no_city() -> None:
         ("東京", "Tokyo"),
     ],
 )
-def test_search_ignores_case_accents_and_language(query: str, expected: str) -> None:
+def test_search_ignores_case_accents_and_language(query, expected):
     assert search_cities(query)[0].name == expected
 
 
-def test_search_ranks_an_exact_name_above_a_larger_city() -> None:
+def test_search_ranks_an_exact_name_above_a_larger_city():
     assert [city.name for city in search_cities("porto")[:2]] == ["Porto", "Porto Alegre"]
 
 
-def test_search_returns_at_most_eight_cities() -> None:
+def test_search_returns_at_most_eight_cities():
     assert len(search_cities("s")) == 8
 
 
 @pytest.mark.parametrize("query", ["", " - ", "zzzzzz"])
-def test_search_without_a_match_is_empty(query: str) -> None:
+def test_search_without_a_match_is_empty(query):
     assert search_cities(query) == []

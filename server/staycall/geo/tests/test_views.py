@@ -8,18 +8,13 @@ from staycall.core.tests.api import get_error
 PORTUGUESE_IP_ADDRESS = "193.136.128.1"
 
 
-@pytest.fixture
-def client(create_client, traveller):
-    return create_client(traveller)
-
-
 @pytest.mark.parametrize("path", ["/geo/cities?query=a", "/geo/ip-city", "/geo/pin?lat=0&lng=0"])
 def test_lookups_need_a_token(path):
     assert APIClient().get(path).status_code == 401
 
 
-def test_city_search_finds_a_local_name(client):
-    response = client.get("/geo/cities", {"query": "lisboa"})
+def test_city_search_finds_a_local_name(traveller_client):
+    response = traveller_client.get("/geo/cities", {"query": "lisboa"})
 
     assert response.json()[0] == {
         "id": 2267057,
@@ -32,47 +27,53 @@ def test_city_search_finds_a_local_name(client):
     }
 
 
-def test_city_search_prefers_the_account_country(client):
-    assert client.get("/geo/cities", {"query": "port"}).json()[0]["name"] == "Porto"
+def test_city_search_prefers_the_account_country(traveller_client):
+    assert traveller_client.get("/geo/cities", {"query": "port"}).json()[0]["name"] == "Porto"
 
 
-def test_city_search_names_the_state_of_a_us_city(client):
-    assert client.get("/geo/cities", {"query": "portland"}).json()[0]["region"] == "Oregon"
+def test_city_search_names_the_state_of_a_us_city(traveller_client):
+    assert (
+        traveller_client.get("/geo/cities", {"query": "portland"}).json()[0]["region"] == "Oregon"
+    )
 
 
-def test_city_search_rejects_an_overlong_query(client):
-    response = client.get("/geo/cities", {"query": "a" * 101})
+def test_city_search_rejects_an_overlong_query(traveller_client):
+    response = traveller_client.get("/geo/cities", {"query": "a" * 101})
 
     assert get_error(response) == (400, "max_length", "query")
 
 
-def test_ip_city_locates_a_public_address(client):
-    city = client.get("/geo/ip-city", REMOTE_ADDR=PORTUGUESE_IP_ADDRESS).json()["city"]
+def test_ip_city_locates_a_public_address(traveller_client):
+    city = traveller_client.get("/geo/ip-city", REMOTE_ADDR=PORTUGUESE_IP_ADDRESS).json()["city"]
 
     assert (round(city["lat"]), round(city["lng"])) == (39, -9)
 
 
 @pytest.mark.parametrize("ip_address", ["127.0.0.1", "::1", "", "unknown"])
-def test_ip_city_is_null_for_a_private_or_malformed_address(client, ip_address):
-    assert client.get("/geo/ip-city", REMOTE_ADDR=ip_address).json() == {"city": None}
+def test_ip_city_is_null_for_a_private_or_malformed_address(traveller_client, ip_address):
+    assert traveller_client.get("/geo/ip-city", REMOTE_ADDR=ip_address).json() == {"city": None}
 
 
-def test_ip_city_ignores_the_forwarded_header_without_a_proxy(client):
-    response = client.get("/geo/ip-city", headers={"X-Forwarded-For": PORTUGUESE_IP_ADDRESS})
+def test_ip_city_ignores_the_forwarded_header_without_a_proxy(traveller_client):
+    response = traveller_client.get(
+        "/geo/ip-city", headers={"X-Forwarded-For": PORTUGUESE_IP_ADDRESS}
+    )
 
     assert response.json() == {"city": None}
 
 
-def test_ip_city_reads_the_forwarded_header_behind_a_proxy(client, settings):
+def test_ip_city_reads_the_forwarded_header_behind_a_proxy(traveller_client, settings):
     settings.REST_FRAMEWORK = {**settings.REST_FRAMEWORK, "NUM_PROXIES": 1}
 
-    response = client.get("/geo/ip-city", headers={"X-Forwarded-For": PORTUGUESE_IP_ADDRESS})
+    response = traveller_client.get(
+        "/geo/ip-city", headers={"X-Forwarded-For": PORTUGUESE_IP_ADDRESS}
+    )
 
     assert response.json()["city"] is not None
 
 
-def test_pin_details_in_lisbon(client):
-    response = client.get("/geo/pin", {"lat": 38.7139, "lng": -9.1335})
+def test_pin_details_in_lisbon(traveller_client):
+    response = traveller_client.get("/geo/pin", {"lat": 38.7139, "lng": -9.1335})
 
     assert response.json() == {
         "city_name": "Lisbon",
@@ -87,8 +88,8 @@ def test_pin_details_in_lisbon(client):
     }
 
 
-def test_pin_currency_is_that_of_its_country(client):
-    details = client.get("/geo/pin", {"lat": 35.69, "lng": 139.7}).json()
+def test_pin_currency_is_that_of_its_country(traveller_client):
+    details = traveller_client.get("/geo/pin", {"lat": 35.69, "lng": 139.7}).json()
 
     assert (details["currency"], details["currency_exponent"]) == ("JPY", 0)
 
@@ -101,8 +102,8 @@ def test_pin_far_from_any_city_takes_the_account_currency(create_client, db):
     assert (details["city_name"], details["country"], details["currency"]) == (None, None, "GBP")
 
 
-def test_earliest_check_in_is_tomorrow_at_the_pin(client):
-    details = client.get("/geo/pin", {"lat": 1.87, "lng": -157.43}).json()
+def test_earliest_check_in_is_tomorrow_at_the_pin(traveller_client):
+    details = traveller_client.get("/geo/pin", {"lat": 1.87, "lng": -157.43}).json()
 
     assert details["earliest_check_in"] == "2027-06-03"
 
@@ -115,5 +116,5 @@ def test_earliest_check_in_is_tomorrow_at_the_pin(client):
         ({"lat": 0}, (400, "required", "lng")),
     ],
 )
-def test_pin_details_reject_an_invalid_coordinate(client, pin, expected):
-    assert get_error(client.get("/geo/pin", pin)) == expected
+def test_pin_details_reject_an_invalid_coordinate(traveller_client, pin, expected):
+    assert get_error(traveller_client.get("/geo/pin", pin)) == expected

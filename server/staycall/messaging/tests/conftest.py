@@ -6,11 +6,6 @@ from staycall.stay_requests.tests.factories import PlaceResponseFactory
 
 
 @pytest.fixture
-def offer(traveller, host):
-    return PlaceResponseFactory(state="accepted", request__traveller=traveller, place__host=host)
-
-
-@pytest.fixture
 def pending_response(traveller, host):
     return PlaceResponseFactory(request__traveller=traveller, place__host=host)
 

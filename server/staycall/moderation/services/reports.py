@@ -1,21 +1,15 @@
-from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
 from django.utils import timezone
 
 from staycall.accounts.models import User
-from staycall.core.rate_limits import RateLimit
 from staycall.moderation.models import Report, ReportTarget
 from staycall.moderation.selectors import get_responsible_user
 from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
 from staycall.place_management.services.hiding import hide_place
 from staycall.reviews.services import hide_review
-
-REPORT_LIMIT = RateLimit(
-    "too_many_reports", 20, timedelta(days=1), "You can send at most 20 reports a day."
-)
 
 
 @transaction.atomic
@@ -24,7 +18,6 @@ def create_report(
 ) -> Report:
     """Store a report and tell staff. While it is open, a repeat adds to it and mails nobody."""
     reported_user = get_responsible_user(reporter, target_type, target_id)
-    REPORT_LIMIT.consume(reporter.id)
     report, is_created = Report.objects.select_for_update().get_or_create(
         reporter=reporter,
         target_type=target_type,

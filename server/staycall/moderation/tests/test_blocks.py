@@ -3,15 +3,9 @@ import pytest
 from staycall.accounts.models import UserBlock
 from staycall.bookings.tests.factories import book_stay
 from staycall.moderation.services.blocks import block_user
-from staycall.stay_requests.tests.builders import send_request
-from staycall.stay_requests.tests.factories import PlaceResponseFactory
+from staycall.stay_requests.tests.factories import PlaceResponseFactory, send_request
 
 pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture
-def offer(traveller, host):
-    return PlaceResponseFactory(request__traveller=traveller, place__host=host, state="accepted")
 
 
 def post_message(client, response_id):

@@ -14,8 +14,7 @@ from staycall.moderation.services.blocks import block_user
 from staycall.moderation.services.suspension import suspend_user
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.models import OPEN_RESPONSE_STATES, PlaceResponse, StayRequest
-from staycall.stay_requests.tests.builders import send_request
-from staycall.stay_requests.tests.factories import PlaceResponseFactory
+from staycall.stay_requests.tests.factories import PlaceResponseFactory, send_request
 
 pytestmark = pytest.mark.django_db(transaction=True)
 

@@ -43,11 +43,6 @@ def send_report(create_client):
 
 
 @pytest.fixture
-def offer(traveller, host):
-    return PlaceResponseFactory(request__traveller=traveller, place__host=host, state="accepted")
-
-
-@pytest.fixture
 def unpublished_review(clock):
     booking = book_stay()
     clock.move_to(datetime(2027, 7, 15, 12, tzinfo=UTC))

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from staycall.core.errors import FieldError
 from staycall.core.serializers import LatitudeField, LongitudeField
 from staycall.places.models import MAX_PLACE_NAME_LENGTH, Amenity, Place, PlaceType
 from staycall.places.public_serializers import PlaceDetailSerializer, PlaceReferenceSerializer
@@ -39,9 +40,7 @@ class PlaceInputSerializer(serializers.Serializer[Any]):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if ("lat" in attrs) != ("lng" in attrs):
             missing_field = "lng" if "lat" in attrs else "lat"
-            raise serializers.ValidationError(
-                {missing_field: "Send lat and lng together."}, code="required"
-            )
+            raise FieldError(missing_field, "Send lat and lng together.", code="required")
         return attrs
 
 

@@ -12,7 +12,7 @@ from staycall.place_management.services.blocked_dates import update_blocked_date
 from staycall.place_management.services.calendar_sync import delete_feed
 from staycall.place_management.services.feed_import import import_feed
 from staycall.place_management.tasks import enqueue_due_calendar_feeds
-from staycall.place_management.tests.calendars import build_calendar, build_event
+from staycall.place_management.tests.factories import build_calendar, build_event
 from staycall.places.models import CalendarFeed, FeedErrorCode
 from staycall.stay_requests.tests.factories import PlaceResponseFactory
 

@@ -5,7 +5,7 @@ import pytest
 
 from staycall.place_management.calendar_sync.errors import FeedError
 from staycall.place_management.calendar_sync.parsing import parse_nights
-from staycall.place_management.tests.calendars import build_calendar, build_event
+from staycall.place_management.tests.factories import build_calendar, build_event
 
 TWO_NIGHTS = build_calendar(build_event("20270710", "20270712"))
 

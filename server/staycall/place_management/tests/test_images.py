@@ -7,7 +7,7 @@ from PIL import ExifTags, Image, ImageCms
 
 from staycall.core.errors import FieldError
 from staycall.place_management.images import encode_photo
-from staycall.place_management.tests.images import build_gps_exif, build_image_file
+from staycall.place_management.tests.factories import build_gps_exif, build_image_file
 
 # 64 by 48 red pixels with a GPS tag, marked as needing a quarter turn. pi-heif cannot write HEIC.
 HEIC_PATH = Path(__file__).with_name("rotated_with_gps.heic")

@@ -8,7 +8,7 @@ from PIL import Image
 from staycall.core.tests.api import get_error
 from staycall.place_management.services.hiding import hide_photo
 from staycall.place_management.services.photos import add_photo, delete_photo
-from staycall.place_management.tests.images import build_gps_exif, build_image_file
+from staycall.place_management.tests.factories import build_gps_exif, build_image_file
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.tests.factories import PlaceResponseFactory
 

@@ -21,18 +21,18 @@ from staycall.places.models import Place
 
 class BlockedDatesView(AuthenticatedView):
     @extend_schema(operation_id="get_blocked_dates", responses=PlaceCalendarSerializer)
-    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
-        return _render_calendar(get_own_place(request.user, pk))
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return _render_calendar(get_own_place(request.user, id))
 
     @extend_schema(
         operation_id="update_blocked_dates",
         request=BlockedDatesInputSerializer,
         responses=PlaceCalendarSerializer,
     )
-    def patch(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Add and remove the host's own blocks. Those of bookings and feeds stay."""
         changes = validate_input(BlockedDatesInputSerializer, request.data)
-        place = update_blocked_dates(host=request.user, place_id=pk, **changes)
+        place = update_blocked_dates(host=request.user, place_id=id, **changes)
         return _render_calendar(place)
 
 

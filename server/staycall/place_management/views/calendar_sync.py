@@ -43,19 +43,19 @@ def _render_calendar_sync(
 
 class CalendarSyncView(AuthenticatedView):
     @extend_schema(operation_id="get_calendar_sync", responses=CalendarSyncSerializer)
-    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Return the secret export address, and each imported feed with its last result."""
-        return _render_calendar_sync(request, pk)
+        return _render_calendar_sync(request, id)
 
 
 class CalendarExportResetView(AuthenticatedView):
     @extend_schema(
         operation_id="reset_calendar_export", request=None, responses=CalendarSyncSerializer
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Replace the export address. The earlier one answers 404 from now on."""
-        reset_export_token(host=request.user, place_id=pk)
-        return _render_calendar_sync(request, pk)
+        reset_export_token(host=request.user, place_id=id)
+        return _render_calendar_sync(request, id)
 
 
 class CalendarFeedListView(AuthenticatedView):
@@ -64,18 +64,18 @@ class CalendarFeedListView(AuthenticatedView):
         request=CalendarFeedInputSerializer,
         responses={201: CalendarSyncSerializer},
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Add a feed. Its `is_sync_requested` stays true until a worker has imported it."""
         fields = validate_input(CalendarFeedInputSerializer, request.data)
         FEED_SYNC_LIMIT.consume(request.user.id)
-        add_feed(host=request.user, place_id=pk, **fields)
-        return _render_calendar_sync(request, pk, status.HTTP_201_CREATED)
+        add_feed(host=request.user, place_id=id, **fields)
+        return _render_calendar_sync(request, id, status.HTTP_201_CREATED)
 
 
 class CalendarFeedView(AuthenticatedView):
     @extend_schema(operation_id="delete_calendar_feed", responses={204: None})
-    def delete(self, request: AuthenticatedRequest, pk: UUID, feed_id: UUID) -> Response:
-        delete_feed(host=request.user, place_id=pk, feed_id=feed_id)
+    def delete(self, request: AuthenticatedRequest, id: UUID, feed_id: UUID) -> Response:
+        delete_feed(host=request.user, place_id=id, feed_id=feed_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
@@ -83,17 +83,17 @@ class CalendarFeedSyncView(AuthenticatedView):
     @extend_schema(
         operation_id="sync_calendar_feed", request=None, responses={202: CalendarSyncSerializer}
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID, feed_id: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID, feed_id: UUID) -> Response:
         FEED_SYNC_LIMIT.consume(request.user.id)
-        request_feed_sync(host=request.user, place_id=pk, feed_id=feed_id)
-        return _render_calendar_sync(request, pk, status.HTTP_202_ACCEPTED)
+        request_feed_sync(host=request.user, place_id=id, feed_id=feed_id)
+        return _render_calendar_sync(request, id, status.HTTP_202_ACCEPTED)
 
 
 @require_safe
 @never_cache
-def export_calendar(request: HttpRequest, pk: UUID) -> HttpResponse:
+def export_calendar(request: HttpRequest, id: UUID) -> HttpResponse:
     """Serve the feed that other sites poll. The token is in the query, which logs leave out."""
-    place = get_object_or_404(Place, id=pk, deleted_at=None)
+    place = get_object_or_404(Place, id=id, deleted_at=None)
     if not constant_time_compare(request.GET.get("token", ""), place.calendar_export_token.hex):
         raise Http404
     return HttpResponse(build_export(place), content_type="text/calendar; charset=utf-8")

@@ -14,7 +14,10 @@ from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.core.errors import PayloadTooLargeError
 from staycall.core.rate_limits import RateLimit
 from staycall.core.serializers import validate_input
-from staycall.place_management.serializers.photos import PhotoOrderSerializer, PhotoUploadSerializer
+from staycall.place_management.serializers.photos import (
+    PhotoOrderInputSerializer,
+    PhotoUploadInputSerializer,
+)
 from staycall.place_management.serializers.places import OwnPlaceSerializer
 from staycall.place_management.services.photos import add_photo, delete_photo, reorder_photos
 from staycall.place_management.views.places import render_place
@@ -43,37 +46,41 @@ class PhotoListView(AuthenticatedView):
     parser_classes = (MultiPartParser,)
 
     @extend_schema(
-        operation_id="add_photo", request=PhotoUploadSerializer, responses={201: PhotoSerializer}
+        operation_id="add_photo",
+        request=PhotoUploadInputSerializer,
+        responses={201: PhotoSerializer},
     )
-    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Append a photo. It is stored upright, in two sizes and without its metadata."""
         # The header refuses a large body before it is read.
         content_length = request.headers.get("Content-Length", "")
         if content_length.isdecimal():
             _validate_photo_size(int(content_length) - MULTIPART_OVERHEAD_BYTES)
         PHOTO_UPLOAD_LIMIT.consume(request.user.id)
-        file = validate_input(PhotoUploadSerializer, request.data)["file"]
+        file = validate_input(PhotoUploadInputSerializer, request.data)["file"]
         _validate_photo_size(file.size)
 
-        photo = add_photo(host=request.user, place_id=pk, file=file)
+        photo = add_photo(host=request.user, place_id=id, file=file)
         serializer = PhotoSerializer(photo, context={"request": request})
         return Response(serializer.data, status.HTTP_201_CREATED)
 
 
 class PhotoOrderView(AuthenticatedView):
     @extend_schema(
-        operation_id="reorder_photos", request=PhotoOrderSerializer, responses=OwnPlaceSerializer
+        operation_id="reorder_photos",
+        request=PhotoOrderInputSerializer,
+        responses=OwnPlaceSerializer,
     )
-    def put(self, request: AuthenticatedRequest, pk: UUID) -> Response:
-        order = validate_input(PhotoOrderSerializer, request.data)
-        reorder_photos(host=request.user, place_id=pk, **order)
-        return render_place(request, pk)
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        order = validate_input(PhotoOrderInputSerializer, request.data)
+        reorder_photos(host=request.user, place_id=id, **order)
+        return render_place(request, id)
 
 
 class PhotoView(AuthenticatedView):
     @extend_schema(operation_id="delete_photo", responses={204: None})
-    def delete(self, request: AuthenticatedRequest, pk: UUID, photo_id: UUID) -> Response:
-        delete_photo(host=request.user, place_id=pk, photo_id=photo_id)
+    def delete(self, request: AuthenticatedRequest, id: UUID, photo_id: UUID) -> Response:
+        delete_photo(host=request.user, place_id=id, photo_id=photo_id)
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 

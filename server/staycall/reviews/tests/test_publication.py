@@ -123,33 +123,38 @@ def test_does_not_remind_of_a_cancelled_booking(clock):
 
 
 @pytest.mark.django_db(transaction=True)
-class TestConcurrency:
-    def test_both_sides_submitting_at_once_publishes_both(self, booking):
-        run_concurrently(lambda: review_place(booking), lambda: review_guest(booking))
+def test_both_sides_submitting_at_once_publishes_both(booking):
+    run_concurrently(lambda: review_place(booking), lambda: review_guest(booking))
 
-        assert Review.objects.filter(published_at__isnull=False).count() == 2
-        assert count_events("reviews_published") == 1
+    assert Review.objects.filter(published_at__isnull=False).count() == 2
+    assert count_events("reviews_published") == 1
 
-    def test_one_side_submitting_twice_at_once_stores_one_review(self, booking):
-        run_concurrently(lambda: review_place(booking), lambda: review_place(booking))
 
-        assert Review.objects.count() == 1
+@pytest.mark.django_db(transaction=True)
+def test_one_side_submitting_twice_at_once_stores_one_review(booking):
+    run_concurrently(lambda: review_place(booking), lambda: review_place(booking))
 
-    def test_two_runs_of_the_task_publish_once(self, booking, clock):
-        review_place(booking)
-        clock.move_to(booking.reviews_close_at)
+    assert Review.objects.count() == 1
 
-        run_concurrently(tasks.publish_due_reviews, tasks.publish_due_reviews)
 
-        assert count_events("reviews_published") == 1
+@pytest.mark.django_db(transaction=True)
+def test_two_runs_of_the_task_publish_once(booking, clock):
+    review_place(booking)
+    clock.move_to(booking.reviews_close_at)
 
-    def test_simultaneous_publications_all_count_in_the_rating(self, clock):
-        place = PlaceFactory()
-        bookings = [book_stay(place=place, check_in=date(2027, 7, day)) for day in (1, 4, 7, 10)]
-        clock.move_to(datetime(2027, 7, 14, tzinfo=UTC))
-        for booking in bookings:
-            review_guest(booking)
+    run_concurrently(tasks.publish_due_reviews, tasks.publish_due_reviews)
 
-        run_concurrently(*(lambda booking=booking: review_place(booking) for booking in bookings))
+    assert count_events("reviews_published") == 1
 
-        assert get_rating(place) == (5, 4)
+
+@pytest.mark.django_db(transaction=True)
+def test_simultaneous_publications_all_count_in_the_rating(clock):
+    place = PlaceFactory()
+    bookings = [book_stay(place=place, check_in=date(2027, 7, day)) for day in (1, 4, 7, 10)]
+    clock.move_to(datetime(2027, 7, 14, tzinfo=UTC))
+    for booking in bookings:
+        review_guest(booking)
+
+    run_concurrently(*(lambda booking=booking: review_place(booking) for booking in bookings))
+
+    assert get_rating(place) == (5, 4)

@@ -11,8 +11,11 @@ from staycall.stay_requests.services.answers import (
     close_responses_between,
 )
 from staycall.stay_requests.services.closing import cancel_request
-from staycall.stay_requests.tests.builders import block_nights, get_stored_state
-from staycall.stay_requests.tests.factories import PlaceResponseFactory
+from staycall.stay_requests.tests.factories import (
+    PlaceResponseFactory,
+    block_nights,
+    get_stored_state,
+)
 
 
 @pytest.fixture

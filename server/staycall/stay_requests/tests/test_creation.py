@@ -7,8 +7,7 @@ from staycall.accounts.tests.factories import UserFactory
 from staycall.core.tests.api import get_error
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.models import InboxEntry, PlaceResponse, StayRequest
-from staycall.stay_requests.tests.builders import REQUEST_BODY, create_place_at
-from staycall.stay_requests.tests.factories import StayRequestFactory
+from staycall.stay_requests.tests.factories import REQUEST_BODY, StayRequestFactory, create_place_at
 
 TOKYO = {"lat": 35.68, "lng": 139.69}
 KIRITIMATI = {"lat": 1.87, "lng": -157.43}
@@ -118,7 +117,9 @@ def test_masks_contacts_in_the_note(post_request):
     [(TOKYO, {}, ("JPY", 0)), (OPEN_SEA, {}, ("EUR", 2)), (TOKYO, {"currency": "kwd"}, ("KWD", 3))],
     ids=["pin's country", "account", "chosen"],
 )
-def test_currency(post_request, pin, fields, expected):
+def test_currency_is_the_chosen_one_else_the_pins_else_the_accounts(
+    post_request, pin, fields, expected
+):
     PlaceFactory(**pin)
 
     body = post_request(**pin, **fields).json()

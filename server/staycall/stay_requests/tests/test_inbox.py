@@ -13,18 +13,13 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture
-def client(create_client, host):
-    return create_client(host)
-
-
-@pytest.fixture
 def create_response(host):
     return lambda **fields: PlaceResponseFactory(**{"place__host": host, **fields})
 
 
 @pytest.fixture
-def list_inbox(client):
-    return lambda **query: client.get("/inbox", query).json()["results"]
+def list_inbox(host_client):
+    return lambda **query: host_client.get("/inbox", query).json()["results"]
 
 
 @pytest.fixture
@@ -62,11 +57,11 @@ def test_gives_a_rounded_distance(list_inbox, create_response):
 
 
 @pytest.mark.parametrize("path", ["/inbox", "/inbox/{id}", "/inbox/{id}/responses"])
-def test_never_gives_the_pin_or_the_travellers_contacts(client, create_response, path):
+def test_never_gives_the_pin_or_the_travellers_contacts(host_client, create_response, path):
     traveller = UserFactory(email="maya@example.com", phone="+351912345678")
     response = create_response(request__traveller=traveller, request__lat=38.72345)
 
-    text = client.get(path.format(id=response.request_id)).content.decode()
+    text = host_client.get(path.format(id=response.request_id)).content.decode()
 
     assert str(response.id) in text
     assert [value for value in ["38.72345", "maya@", "912345678"] if value in text] == []
@@ -103,7 +98,7 @@ def test_filters_by_place(list_inbox, create_response):
         ("check_in", [7000, 6000, 9000]),
     ],
 )
-def test_sorts(list_budgets, create_response, clock, sort, expected):
+def test_sorts_by_the_chosen_key(list_budgets, create_response, clock, sort, expected):
     for budget_minor, day in [(7000, 1), (9000, 20), (6000, 10)]:
         create_response(request__budget_minor=budget_minor, request__check_in=date(2027, 7, day))
         clock.shift(timedelta(minutes=1))
@@ -119,13 +114,13 @@ def test_sorts_budgets_in_other_currencies_after_the_hosts_own(list_budgets, cre
 
 
 @pytest.mark.parametrize("sort", ["newest", "budget", "check_in"])
-def test_paging_through_ties_returns_each_request_once(client, host, traveller, sort):
+def test_paging_through_ties_returns_each_request_once(host_client, host, traveller, sort):
     PlaceResponseFactory.create_batch(
         15, place=PlaceFactory(host=host), request__traveller=traveller
     )
 
-    first_page = client.get("/inbox", {"sort": sort}).json()
-    last_page = client.get("/inbox", {"sort": sort, "cursor": first_page["next"]}).json()
+    first_page = host_client.get("/inbox", {"sort": sort}).json()
+    last_page = host_client.get("/inbox", {"sort": sort, "cursor": first_page["next"]}).json()
 
     request_ids = [entry["request_id"] for entry in first_page["results"] + last_page["results"]]
     assert (len(request_ids), len(set(request_ids)), last_page["next"]) == (15, 15, None)
@@ -150,32 +145,32 @@ def test_the_new_count_drops_when_a_request_expires_unread(create_response, host
     assert count_new_requests(host) == 0
 
 
-def test_a_closed_request_leaves_the_list_but_still_opens(client, list_inbox, create_response):
+def test_a_closed_request_leaves_the_list_but_still_opens(host_client, list_inbox, create_response):
     request = create_response().request
     cancel_request(traveller=request.traveller, request_id=request.id)
 
-    entry = client.get(f"/inbox/{request.id}").json()
+    entry = host_client.get(f"/inbox/{request.id}").json()
 
     assert list_inbox() == []
     assert entry["responses"][0]["close_reason"] == "request_cancelled"
 
 
 @pytest.mark.parametrize("suffix", ["", "/responses"])
-def test_a_request_that_reached_other_hosts_answers_404(client, suffix):
-    assert client.get(f"/inbox/{PlaceResponseFactory().request_id}{suffix}").status_code == 404
+def test_a_request_that_reached_other_hosts_answers_404(host_client, suffix):
+    assert host_client.get(f"/inbox/{PlaceResponseFactory().request_id}{suffix}").status_code == 404
 
 
-def test_lists_pending_responses_first_then_by_name(client, create_response):
+def test_lists_pending_responses_first_then_by_name(host_client, create_response):
     request = StayRequestFactory()
     for name, state in [("A", "passed"), ("B", "accepted"), ("D", "pending"), ("C", "pending")]:
         create_response(request=request, place__name=name, state=state)
 
-    results = client.get(f"/inbox/{request.id}/responses").json()["results"]
+    results = host_client.get(f"/inbox/{request.id}/responses").json()["results"]
 
     assert [response["place"]["name"] for response in results] == ["C", "D", "B", "A"]
 
 
-def test_gives_the_places_last_counter_in_the_requests_currency(client, host, clock):
+def test_gives_the_places_last_counter_in_the_requests_currency(host_client, host, clock):
     place = PlaceFactory(host=host)
     for counter_minor, currency in [(9000, "EUR"), (9500, "EUR"), (12_000, "USD")]:
         PlaceResponseFactory(
@@ -184,18 +179,18 @@ def test_gives_the_places_last_counter_in_the_requests_currency(client, host, cl
         clock.shift(timedelta(minutes=1))
     request_id = PlaceResponseFactory(place=place).request_id
 
-    [response] = client.get(f"/inbox/{request_id}/responses").json()["results"]
+    [response] = host_client.get(f"/inbox/{request_id}/responses").json()["results"]
 
     assert response["last_counter_minor"] == 9500
 
 
-def test_lists_the_hosts_places_for_the_filter(client, host):
+def test_lists_the_hosts_places_for_the_filter(host_client, host):
     PlaceFactory(host=host, name="Loft")
     PlaceFactory(host=host, name="Attic", active=False)
     PlaceFactory(host=host, name="Deleted", active=False, deleted_at=host.created_at)
     PlaceFactory(name="Another host's")
 
-    assert [place["name"] for place in client.get("/inbox/places").json()] == ["Attic", "Loft"]
+    assert [place["name"] for place in host_client.get("/inbox/places").json()] == ["Attic", "Loft"]
 
 
 @pytest.mark.parametrize("row_count", [1, 6])
@@ -209,9 +204,9 @@ def test_the_list_takes_five_queries(list_inbox, host, django_assert_num_queries
         list_inbox()
 
 
-def test_the_response_list_takes_three_queries(client, host, django_assert_num_queries):
+def test_the_response_list_takes_three_queries(host_client, host, django_assert_num_queries):
     request = StayRequestFactory()
     PlaceResponseFactory.create_batch(6, request=request, place__host=host)
 
     with django_assert_num_queries(3):
-        client.get(f"/inbox/{request.id}/responses")
+        host_client.get(f"/inbox/{request.id}/responses")

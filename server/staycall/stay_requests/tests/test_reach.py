@@ -4,7 +4,7 @@ import pytest
 
 from staycall.core.tests.api import get_error
 from staycall.places.tests.factories import PlaceFactory
-from staycall.stay_requests.tests.builders import REACH_BODY, block_nights, create_place_at
+from staycall.stay_requests.tests.factories import REACH_BODY, block_nights, create_place_at
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Compares the reach query with a plain reading of its definition, on seeded random worlds."""
+"""Compares the reach query with a plain reading of its definition, on seeded random places."""
 
 import math
 import random
@@ -13,8 +13,7 @@ from staycall.stay_requests.matching import (
     filter_matching_places,
 )
 from staycall.stay_requests.models import PlaceResponse
-from staycall.stay_requests.tests.builders import block_nights, create_place_at
-from staycall.stay_requests.tests.factories import StayRequestFactory
+from staycall.stay_requests.tests.factories import StayRequestFactory, block_nights, create_place_at
 
 pytestmark = pytest.mark.django_db
 
@@ -48,7 +47,7 @@ def list_expected_ids(blocked_nights_by_place, criteria):
     }
 
 
-def create_world(generator, origin, users):
+def create_random_places(generator, origin, users):
     blocked_nights_by_place = {}
     for _ in range(80):
         place = create_place_at(
@@ -83,25 +82,25 @@ def draw_criteria(generator, places, users):
 def test_matches_equal_a_plain_haversine_filter(name):
     generator = random.Random(name)
     users = UserFactory.create_batch(5)
-    world = create_world(generator, ORIGINS[name], users)
-    samples = [draw_criteria(generator, world, users) for _ in range(100)]
+    nights_by_place = create_random_places(generator, ORIGINS[name], users)
+    samples = [draw_criteria(generator, nights_by_place, users) for _ in range(100)]
 
     actual = [{place.id for place in filter_matching_places(criteria)} for criteria in samples]
 
     assert any(actual)
-    assert actual == [list_expected_ids(world, criteria) for criteria in samples]
+    assert actual == [list_expected_ids(nights_by_place, criteria) for criteria in samples]
 
 
 @pytest.mark.parametrize("name", ORIGINS)
 def test_recheck_equals_a_plain_haversine_filter(name, traveller, host):
     generator = random.Random(name)
-    world = create_world(generator, ORIGINS[name], [host])
-    samples = [draw_criteria(generator, world, [traveller]) for _ in range(10)]
+    nights_by_place = create_random_places(generator, ORIGINS[name], [host])
+    samples = [draw_criteria(generator, nights_by_place, [traveller]) for _ in range(10)]
     requests = [StayRequestFactory(**vars(criteria), traveller=traveller) for criteria in samples]
     PlaceResponse.objects.bulk_create(
         PlaceResponse(request=request, place=place, host=host)
         for request in requests
-        for place in world
+        for place in nights_by_place
     )
 
     actual = [
@@ -113,4 +112,4 @@ def test_recheck_equals_a_plain_haversine_filter(name, traveller, host):
     ]
 
     assert any(actual)
-    assert actual == [list_expected_ids(world, criteria) for criteria in samples]
+    assert actual == [list_expected_ids(nights_by_place, criteria) for criteria in samples]

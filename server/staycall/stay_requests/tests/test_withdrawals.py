@@ -5,8 +5,12 @@ import pytest
 from staycall.places.models import Place
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.services.withdrawals import withdraw_unmatched_responses
-from staycall.stay_requests.tests.builders import block_nights, get_stored_state, send_request
-from staycall.stay_requests.tests.factories import PlaceResponseFactory
+from staycall.stay_requests.tests.factories import (
+    PlaceResponseFactory,
+    block_nights,
+    get_stored_state,
+    send_request,
+)
 
 pytestmark = pytest.mark.django_db
 
