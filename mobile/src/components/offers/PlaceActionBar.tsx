@@ -70,6 +70,11 @@ export function PlaceActionBar({ response, onBook }: PlaceActionBarProps) {
   return (
     <ActionBar>
       <Notice message={closeReason ? t(`closeReasons.${closeReason}`) : t('place.passedNote')} />
+      <Button
+        variant="secondary"
+        label={t('place.viewRequest')}
+        onPress={() => router.dismissTo(`/requests/${request.id}`)}
+      />
     </ActionBar>
   );
 }

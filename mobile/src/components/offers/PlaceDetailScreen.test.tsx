@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ResponseDetail } from '@/services/responses';
-import { buildPage, mockApi, renderScreen } from '@/testing';
+import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildOfferDetail, buildPlaceDetail } from '@/testing/offers';
 
 import { PlaceDetailScreen } from './PlaceDetailScreen';
@@ -44,6 +44,18 @@ it('replaces Book with the reason once the offer is withdrawn', async () => {
 
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
+});
+
+it('leads from a withdrawn offer to the request', async () => {
+  const { getPathname } = await renderPlace({
+    state: 'withdrawn',
+    close_reason: 'place_booked',
+    allowed_actions: [],
+  });
+
+  await pressButton('See your request');
+
+  expect(getPathname()).toBe('/requests/request-1');
 });
 
 it('leads to the booking once the place is booked', async () => {

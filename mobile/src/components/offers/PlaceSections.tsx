@@ -183,7 +183,7 @@ export function PlaceStay({ response: { place, request, allowed_actions } }: Sec
   );
 }
 
-export function PlaceArea({ response: { place, distance_km, state } }: SectionProps) {
+export function PlaceArea({ response: { place, distance_km, allowed_actions } }: SectionProps) {
   const { t } = useTranslation('offers');
   return (
     <PlaceSection title={t('place.area')}>
@@ -198,7 +198,7 @@ export function PlaceArea({ response: { place, distance_km, state } }: SectionPr
         <ListRow
           icon={MapPin}
           title={t('place.distance', { distance: formatDistance(distance_km) })}
-          subtitle={state === 'booked' ? undefined : t('place.addressHint')}
+          subtitle={allowed_actions.includes('book') ? t('place.addressHint') : undefined}
         />
       </Card>
     </PlaceSection>

@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { OfferCard } from '@/components/offers/OfferCard';
 import { PictureCardSkeleton } from '@/components/offers/PictureCardSkeleton';
 import { Card, EmptyState, IconText, OfflineNote, PagedList, SkeletonList } from '@/components/ui';
+import { useNow } from '@/hooks/use-now';
 import { useRepostRequest } from '@/hooks/use-repost-request';
+import { formatDeadline } from '@/lib/instants';
 import { getCountOptions } from '@/lib/text';
 import { flattenPages } from '@/services/pagination';
 import { DEFAULT_OFFER_SORT, useRequestResponses, type Offer } from '@/services/responses';
@@ -62,15 +64,9 @@ export function OpenRequestView({
   const { t } = useTranslation('requests');
   const [filters, setFilters] = useState<OfferFilters>({ sort: DEFAULT_OFFER_SORT });
   const query = useRequestResponses(request.id, { group: 'offers', ...filters });
+  const now = useNow();
   const hasOffers = request.counts.offer_count > 0;
 
-  const progressCard = (
-    <Card className="pb-3">
-      <AnswerProgress request={request}>
-        <DeadlineBadge deadline={request.expires_at} />
-      </AnswerProgress>
-    </Card>
-  );
   const noMatchState = (
     <EmptyState
       illustration="search"
@@ -101,7 +97,11 @@ export function OpenRequestView({
             <OfferControls request={request} filters={filters} onChange={setFilters} />
           ) : (
             <>
-              {progressCard}
+              <Card className="pb-3">
+                <AnswerProgress request={request}>
+                  <DeadlineBadge deadline={request.expires_at} />
+                </AnswerProgress>
+              </Card>
               <ResponseFold request={request} group="questions" isOpenByDefault />
             </>
           )}
@@ -116,8 +116,12 @@ export function OpenRequestView({
       empty={hasOffers && filters.place_type ? noMatchState : <WaitingState request={request} />}
       footer={
         <View className="gap-3">
-          {hasOffers && <IconText icon={Info} text={t('list.datesNotHeld')} />}
-          {hasOffers && progressCard}
+          {hasOffers && (
+            <IconText
+              icon={Info}
+              text={t('list.datesNotHeld', { deadline: formatDeadline(request.expires_at, now) })}
+            />
+          )}
           <ResponseFold request={request} group="closed" isOpenByDefault={!hasOffers} />
           <ResponseFold request={request} group="passed" />
           <CancelRequestButton onPress={onCancel} />

@@ -65,7 +65,7 @@ export function BackHeader({ title, badge, subtitle, trailing, ...buttonProps }:
       <BackButton {...buttonProps} />
       <View className="flex-1">
         {title ? (
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2">
             <Text role="heading" variant="subheading" numberOfLines={1} className="shrink">
               {title}
             </Text>
