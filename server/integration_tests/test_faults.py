@@ -9,6 +9,7 @@ from integration_tests.clients import receive_event
 from integration_tests.stays import wait_until_delivered
 from staycall.bookings.models import Booking
 from staycall.core.tests.api import get_error
+from staycall.notifications.models import Notification
 from staycall.outbox.models import OutboxEvent
 from staycall.places.models import Place
 from staycall.stay_requests.models import PlaceResponse, StayRequest
@@ -82,6 +83,26 @@ def test_booking_succeeds_without_redis_and_is_announced_once_redis_is_back(stac
     assert readiness == {"is_broker_reachable": False}
     assert stay.host.list_notification_kinds() == ["request_received", "booking_confirmed"]
     assert len(stay.host.list_mail_subjects()) == 1
+
+
+def test_worker_survives_a_redis_restart_during_a_task(stack, stay, database_faults):
+    response_id = stay.send_request()
+    worker = stack.workers["default"]
+
+    def count_failed_reconnections():
+        return worker.read_current_log().count("Cannot connect to redis")
+
+    with database_faults.lock_table(Notification, "SHARE"):
+        stay.host.post(f"/responses/{response_id}/accept")
+        database_faults.wait_until_blocked('INSERT INTO "notifications_notification"')
+        earlier_count = count_failed_reconnections()
+        stack.redis.kill()
+        wait_until(lambda: count_failed_reconnections() > earlier_count, "the worker retries")
+    stack.start()
+    stay.traveller.post(f"/responses/{response_id}/book")
+    wait_until_delivered()
+
+    assert stay.host.list_notification_kinds() == ["request_received", "booking_confirmed"]
 
 
 def test_sign_in_mail_without_redis_is_a_retryable_error(stack, create_user):

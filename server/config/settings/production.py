@@ -75,6 +75,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": 2,
     "socket_timeout": 5,
     "max_retries": 0,
+    # With it, a Celery 5.7 worker exits if Redis goes down during a task. It would only redeliver
+    # a dead worker's tasks after an hour, and the outbox and beat repeat those much sooner.
+    "ack_emulation": False,
 }
 # A publisher gives up at once, as set above, and a worker reconnects without limit.
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
