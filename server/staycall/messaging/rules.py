@@ -17,10 +17,6 @@ class ReadOnlyReason(models.TextChoices):
     USER_UNAVAILABLE = "user_unavailable", "You can no longer write to this person."
 
 
-def _find_booking(response: PlaceResponse) -> Booking | None:
-    return getattr(response, "booking", None)
-
-
 def has_confirmed_booking(response: PlaceResponse) -> bool:
     booking = _find_booking(response)
     return booking is not None and booking.current_state == BookingState.CONFIRMED
@@ -41,3 +37,7 @@ def get_read_only_reason(response: PlaceResponse) -> ReadOnlyReason | None:
     if booking or response.current_state in OPEN_RESPONSE_STATES:
         return None
     return ReadOnlyReason.RESPONSE_CLOSED
+
+
+def _find_booking(response: PlaceResponse) -> Booking | None:
+    return getattr(response, "booking", None)

@@ -6,12 +6,7 @@ from django.db.models import Count, Q, QuerySet
 from staycall.accounts.models import Role, User
 from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
 from staycall.core.database import select_related_fields
-from staycall.messaging.models import (
-    UNREAD_BY_HOST,
-    UNREAD_BY_TRAVELLER,
-    Message,
-    Thread,
-)
+from staycall.messaging.models import UNREAD_BY_HOST, UNREAD_BY_TRAVELLER, Message, Thread
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
 from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors.responses import filter_accessible_responses

@@ -17,7 +17,12 @@ from staycall.places.models import Place
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
 from staycall.places.selectors import load_cover_photos
 from staycall.stay_requests.models import PlaceResponse
-from staycall.stay_requests.selectors import inbox
+from staycall.stay_requests.selectors.inbox import (
+    build_inbox_cards,
+    filter_received_requests,
+    list_host_responses,
+    list_inbox_requests,
+)
 from staycall.stay_requests.serializers.inbox import (
     AnswerBatchInputSerializer,
     HostResponseSerializer,
@@ -56,8 +61,8 @@ class InboxView(AuthenticatedView):
         """List the open requests that reached the caller's places, one result for each request."""
         filters = validate_input(InboxQuerySerializer, request.query_params)
         sort = filters.pop("sort")
-        page = self.get_page(inbox.list_inbox_requests(request.user, sort=sort, **filters))
-        cards = inbox.build_inbox_cards(request.user, page, **filters)
+        page = self.get_page(list_inbox_requests(request.user, sort=sort, **filters))
+        cards = build_inbox_cards(request.user, page, **filters)
         responses = [response for card in cards for response in card.responses]
         context = _load_response_context(request.user, responses)
         return self.render_page(cards, InboxRequestSerializer, **context)
@@ -67,8 +72,8 @@ class InboxRequestView(AuthenticatedView):
     @extend_schema(operation_id="get_inbox_request", responses=InboxRequestSerializer)
     def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """Return a request that reached the caller, also after it has closed."""
-        requests = inbox.filter_received_requests(request.user).select_related("traveller")
-        [card] = inbox.build_inbox_cards(request.user, [get_object_or_404(requests, id=request_id)])
+        requests = filter_received_requests(request.user).select_related("traveller")
+        [card] = build_inbox_cards(request.user, [get_object_or_404(requests, id=request_id)])
         context = {"request": request, **_load_response_context(request.user, card.responses)}
         return Response(InboxRequestSerializer(card, context=context).data)
 
@@ -84,10 +89,8 @@ class HostResponseListView(AuthenticatedView):
     @extend_schema(operation_id="list_host_responses", responses=HostResponseSerializer(many=True))
     def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """List the caller's responses to a request: booked, pending, offered, then closed."""
-        stay_request = get_object_or_404(
-            inbox.filter_received_requests(request.user), id=request_id
-        )
-        responses = inbox.list_host_responses(request.user, stay_request)
+        stay_request = get_object_or_404(filter_received_requests(request.user), id=request_id)
+        responses = list_host_responses(request.user, stay_request)
         page = self.get_page(select_related_fields(responses, place=_PLACE_FIELDS))
         context = _load_response_context(request.user, page)
         return self.render_page(page, HostResponseSerializer, **context)
