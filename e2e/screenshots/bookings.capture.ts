@@ -1,4 +1,6 @@
 import { capture, expect, failApi, holdApi, setOffline, test } from '../support';
+import { captureLoadingAndError } from '../support/capture';
+import { doubleTextSize } from '../support/text-size';
 
 const ARRIVAL_INSTRUCTIONS =
   'The key is in the lockbox left of the green door, code 4821. We are on the second floor.';
@@ -104,4 +106,27 @@ test('reviews', async ({ build, openApp }) => {
   await listPage.getByRole('radio', { name: 'By you' }).click();
   await expect(listPage.getByText(/Published when both sides review/)).toBeVisible();
   await capture(listPage, 'reviews-written');
+});
+
+test('booking while loading and after an error', async ({ build, openApp }) => {
+  const { traveller, booking } = await build.createBookedStay();
+  const path = `/bookings/${booking.id}`;
+  const page = await openApp(traveller, path, { beforeLoad: (phone) => holdApi(phone, path) });
+  await captureLoadingAndError(page, 'booking', path);
+});
+
+test('200% text', async ({ build, openApp }) => {
+  const { traveller, place } = await build.createBookedStay();
+  await build.createPastStay(traveller, place, { daysSinceCheckOut: 2 });
+  const page = await openApp(traveller, '/trips');
+  await expect(page.getByText('How was Alfama Terrace?')).toBeVisible();
+  await doubleTextSize(page);
+  await capture(page, 'large-text-trips', { height: 1200 });
+  await page.getByRole('button', { name: /Confirmed/ }).click();
+  await expect(page.getByText('Inês, your host')).toBeVisible();
+  await capture(page, 'large-text-booking', { height: 1800 });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /How was Alfama Terrace/ }).click();
+  await expect(page.getByRole('button', { name: 'Send review' })).toBeVisible();
+  await capture(page, 'large-text-review-form', { height: 1200 });
 });

@@ -1,4 +1,5 @@
 import { capture, expect, expectOk, failApi, holdApi, setOffline, test } from '../support';
+import { captureLoadingAndError } from '../support/capture';
 import {
   createLongThread,
   createSocketSwitch,
@@ -7,6 +8,7 @@ import {
   getSendButton,
   sendMessage,
 } from '../support/chat';
+import { doubleTextSize } from '../support/text-size';
 
 const LONG_PLACE_NAME = 'Miradouro de Santa Luzia Rooms with a Terrace over the Tagus';
 
@@ -120,12 +122,18 @@ for (const screenName of ['thread', 'messages']) {
     const { traveller, responseId } = await build.createOfferedStay();
     const path = screenName === 'thread' ? `/threads/${responseId}` : '/messages';
     const page = await openApp(traveller, path, { beforeLoad: (phone) => holdApi(phone, apiPath) });
-    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-    await capture(page, `${screenName}-loading`);
-
-    await failApi(page, apiPath, 400);
-    await page.reload();
-    await expect(page.getByText('That didn’t load')).toBeVisible();
-    await capture(page, `${screenName}-error`);
+    await captureLoadingAndError(page, screenName, apiPath);
   });
 }
+
+test('200% text', async ({ build, openApp }) => {
+  const { traveller, host, responseId } = await build.createOfferedStay();
+  await build.createMessage(host, responseId, 'Breakfast is included.');
+  const page = await openApp(traveller, '/messages');
+  await expect(page.getByText('Breakfast is included.')).toBeVisible();
+  await doubleTextSize(page);
+  await capture(page, 'large-text-messages');
+  await page.getByText('Breakfast is included.').click();
+  await expect(getBubbles(page)).toHaveCount(1);
+  await capture(page, 'large-text-thread');
+});

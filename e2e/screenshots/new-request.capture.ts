@@ -6,6 +6,7 @@ import {
   pickDates,
   tapDaysNextMonth,
 } from '../support/new-request';
+import { doubleTextSize } from '../support/text-size';
 
 const MAP_PATH = '/requests/new/map';
 const PLACE_COUNT = 12;
@@ -124,4 +125,18 @@ test('details step with zero reach', async ({ build, openApp }) => {
   await pickDates(page);
   await expect(page.getByText('Reaches 0 places')).toBeVisible();
   await capture(page, 'details-zero-reach');
+});
+
+test('200% text', async ({ build, openApp }) => {
+  const page = await openApp(await build.createUser(), MAP_PATH);
+  await expect(page.getByText('12 places in range')).toBeVisible();
+  await doubleTextSize(page);
+  await capture(page, 'large-text-map');
+  await getButton(page, 'Next').click();
+  await tapDaysNextMonth(page, 12, 15);
+  await capture(page, 'large-text-dates');
+  await getButton(page, 'Done').click();
+  await page.getByLabel('Your price per night').fill('85');
+  await expect(page.getByText('Reaches 12 places')).toBeVisible();
+  await capture(page, 'large-text-details', { height: 1500 });
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   capture,
   expect,
@@ -14,8 +12,10 @@ import {
 } from '../support';
 import type { Area } from '../support/area';
 import type { createBuilders } from '../support/builders';
+import { captureLoadingAndError } from '../support/capture';
 import { createPhotoFiles } from '../support/photos';
 import { TEST_API_URL } from '../support/settings';
+import { doubleTextSize } from '../support/text-size';
 
 const LONG_NAME = 'The Very Sunny Penthouse Above the Old Cathedral Rose Garden';
 const LOAD_ERROR_TIMEOUT_MS = 15_000;
@@ -57,17 +57,6 @@ async function createBusyRequest(build: ReturnType<typeof createBuilders>, area:
     await expectOk(host.api.POST('/responses/{id}/pass', { params: { path } }));
   }
   return { traveller, host, casa, rooms, request, responseId };
-}
-
-/** Approximates the 200% text setting, which the browser preview does not have. */
-async function doubleTextSize(page: Page) {
-  const rules = [12, 13, 15, 16, 17, 20].map(
-    (size) => `[style*="font-size: ${size}px"] {
-      font-size: ${size * 2}px !important;
-      line-height: 1.35 !important;
-    }`,
-  );
-  await page.addStyleTag({ content: rules.join('') });
 }
 
 test('Home without requests', async ({ build, openApp }) => {
@@ -271,3 +260,22 @@ test('200% text', async ({ build, openApp, area }) => {
   await expect(page.getByRole('button', { name: 'Confirm booking' })).toBeInViewport();
   await capture(page, 'large-text-book-confirm');
 });
+
+for (const [screenName, apiPath] of [
+  ['place', /^\/responses\/[^/]+$/],
+  ['offer-list', /\/responses$/],
+  ['offer-map', /\/responses$/],
+] as const) {
+  test(`${screenName} while loading and after an error`, async ({ build, openApp }) => {
+    const { traveller, request, responseId } = await build.createOfferedStay();
+    const paths = {
+      place: `/offers/${responseId}`,
+      'offer-list': `/requests/${request.id}`,
+      'offer-map': `/requests/${request.id}/map`,
+    };
+    const page = await openApp(traveller, paths[screenName], {
+      beforeLoad: (phone) => holdApi(phone, apiPath),
+    });
+    await captureLoadingAndError(page, screenName, apiPath);
+  });
+}

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
 
+import { failApi } from './network';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 
 const OUTPUT_DIRECTORY =
@@ -74,4 +75,20 @@ export async function capture(
 
   await page.emulateMedia({ colorScheme: 'light' });
   if (initialViewport) await page.setViewportSize(initialViewport);
+}
+
+/** Captures a page whose `apiPath` is held, then the same page after that call has failed. */
+export async function captureLoadingAndError(
+  page: Page,
+  name: string,
+  apiPath: string | RegExp,
+): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture(page, `${name}-loading`);
+
+  // The app does not retry status 400, so the error shows at once.
+  await failApi(page, apiPath, 400);
+  await page.reload();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture(page, `${name}-error`);
 }
