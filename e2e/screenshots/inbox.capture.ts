@@ -8,6 +8,7 @@ import {
   setOffline,
   test,
 } from '../support';
+import { captureLoadingAndError } from '../support/capture';
 import { createGuestHouse } from '../support/guest-house';
 
 const NOTE = 'We arrive by train around 6 pm and would love somewhere quiet.';
@@ -27,6 +28,11 @@ test('inbox without requests', async ({ build, openApp }) => {
   releaseInbox();
   await expect(page.getByText('No places yet')).toBeVisible();
   await capture(page, 'inbox-no-places');
+
+  await build.createPlace(host, { active: false });
+  await page.reload();
+  await expect(page.getByText('Your place is paused')).toBeVisible();
+  await capture(page, 'inbox-paused');
 
   await build.createPlace(host);
   await page.reload();
@@ -153,6 +159,14 @@ test('respond in another currency', async ({ build, openApp }) => {
   const page = await openApp(host, `/respond/${request.id}`, { role: 'host' });
   await expect(page.getByText('This request is in IDR')).toBeVisible();
   await capture(page, 'respond-currency', { height: 1000 });
+});
+
+test('respond before it has loaded', async ({ build, openApp }) => {
+  const { host, request } = await build.createPendingStay();
+  const page = await openApp(host, `/respond/${request.id}`, {
+    beforeLoad: (newPage) => holdApi(newPage, /^\/inbox/),
+  });
+  await captureLoadingAndError(page, 'respond', /^\/inbox/);
 });
 
 test('respond for six rooms', async ({ build, openApp }) => {

@@ -1,6 +1,8 @@
 import { capture, expect, expectOk, failApi, holdApi, setOffline, test } from '../support';
+import { captureLoadingAndError } from '../support/capture';
 import { allowPush, readPushes, receivePush } from '../support/push';
 
+const SETTINGS_API_PATH = '/notifications/preferences';
 const LONG_PLACE_NAME = 'Miradouro de Santa Luzia Rooms with a Terrace over the Tagus';
 
 test('activity of a traveller', async ({ build, openApp }) => {
@@ -89,6 +91,13 @@ test('notification settings', async ({ build, openApp }) => {
   await receivePush(page, (await readPushes(page))[0]);
   await expect(page.getByText('Is there a lift?')).toBeVisible();
   await capture(page, 'push-foreground');
+});
+
+test('notification settings before they have loaded', async ({ build, openApp }) => {
+  const page = await openApp(await build.createUser(), '/settings/notifications', {
+    beforeLoad: (newPage) => holdApi(newPage, SETTINGS_API_PATH),
+  });
+  await captureLoadingAndError(page, 'notification-settings', SETTINGS_API_PATH);
 });
 
 test('explanation before the permission', async ({ build, openApp }) => {

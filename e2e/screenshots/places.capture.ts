@@ -57,8 +57,12 @@ test('list', async ({ build, openApp }) => {
   await expect(page.getByText('No places yet')).toBeVisible();
   await capture(page, 'list-empty');
 
-  await build.createPlace(host, { name: LONG_NAME, place_type: 'house', active: false });
   await build.createPlace(host);
+  await page.reload();
+  await expect(page.getByText('Keep your nights up to date')).toBeVisible();
+  await capture(page, 'list-one-place');
+
+  await build.createPlace(host, { name: LONG_NAME, place_type: 'house', active: false });
   const cardsPage = await openApp(host, '/places');
   await expect(cardsPage.getByText('1 active · 1 paused')).toBeVisible();
   await capture(cardsPage, 'list-cards');

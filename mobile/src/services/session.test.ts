@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createAccountStore } from '@/stores/account-store';
 import { useAuthStore } from '@/stores/auth';
+import { useRoleStore } from '@/stores/role';
 import { createTokenStorage } from '@/testing/adapters';
 import { API_URL, buildErrorResponse, mockApi } from '@/testing/api-server';
 import { buildCurrentUser } from '@/testing/users';
@@ -32,6 +33,15 @@ async function saveCacheAndQuit(fillCache: () => unknown) {
 }
 
 describe('startSession', () => {
+  it('starts a user who has a place in the host role', async () => {
+    configureStoredToken(null);
+    mockApi('get', '/me', buildCurrentUser({ is_country_locked: true }));
+
+    await startSession('new-token');
+
+    expect(useRoleStore.getState().role).toBe('host');
+  });
+
   it('stores the token', async () => {
     const tokenStorage = configureStoredToken(null);
     mockApi('get', '/me', buildCurrentUser());

@@ -41,6 +41,8 @@ export async function startSession(token: string): Promise<CurrentUser> {
   await endSession();
   await tokenStorage.writeToken(token);
   setCurrentUser(user);
+  // Only having a place locks the country, and its requests must not wait behind a role switch.
+  if (user.is_country_locked) useRoleStore.getState().setRole('host');
   useAuthStore.setState({ token });
   return user;
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { GuestRating } from '@/components/bookings/GuestRating';
 import { PlacePicture } from '@/components/illustrations';
 import { Avatar, Badge, Card, Checkbox, Divider, IconText, Text, Touchable } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useNow } from '@/hooks/use-now';
 import { formatDateRange } from '@/lib/dates';
 import { formatDeadline, isDeadlineUrgent } from '@/lib/instants';
@@ -49,6 +50,7 @@ function StatusBadge({ entry, status }: EntryProps) {
 function PlacesRow({ entry, status }: EntryProps) {
   const { t } = useTranslation('inbox');
   const now = useNow();
+  const hasLargeText = useHasLargeText();
   const deadline = entry.request.expires_at;
   const isUrgent = isDeadlineUrgent(deadline, now);
   const { place_count: placeCount, pending_count: pendingCount, responses } = entry;
@@ -68,7 +70,7 @@ function PlacesRow({ entry, status }: EntryProps) {
         ))}
       </View>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="min-w-28 flex-1">
+        <View className={hasLargeText ? 'w-full' : 'min-w-24 flex-1'}>
           <Text numberOfLines={1}>{label}</Text>
           <Text
             variant={isUrgent ? 'captionStrong' : 'caption'}

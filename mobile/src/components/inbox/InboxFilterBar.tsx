@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, OptionSheet, Text, Touchable, type IconComponent } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useInboxPlaces, type InboxFilters, type InboxSort } from '@/services/inbox';
 
 const SORTS: InboxSort[] = ['newest', 'budget', 'check_in'];
@@ -41,12 +42,13 @@ interface InboxFilterBarProps {
 export function InboxFilterBar({ filters, onChange, onStartSelecting }: InboxFilterBarProps) {
   const { t } = useTranslation('inbox');
   const [openSheet, setOpenSheet] = useState<'sort' | 'places' | null>(null);
+  const hasLargeText = useHasLargeText();
   const places = useInboxPlaces().data ?? [];
   const placeName = places.find(({ id }) => id === filters.placeId)?.name ?? t('places.all');
   const sortName = t(`sort.${filters.sort}`);
   return (
-    <View className="flex-row items-center gap-4 px-6">
-      <View className="flex-1 flex-row gap-4">
+    <View className={`flex-row items-center gap-x-4 px-6 ${hasLargeText ? 'flex-wrap' : ''}`}>
+      <View className="shrink grow flex-row gap-4">
         <FilterButton
           icon={ArrowUpDown}
           label={sortName}

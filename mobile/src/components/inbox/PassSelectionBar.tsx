@@ -32,7 +32,10 @@ export function PassSelectionBar({ requestIds, onDone }: PassSelectionBarProps) 
   }
 
   return (
-    <ActionBar note={t('selection.hint')} offlineNote={t('offline')}>
+    <ActionBar
+      note={requestIds.length === 0 ? t('selection.hint') : undefined}
+      offlineNote={t('offline')}
+    >
       <View className="flex-row gap-2">
         <Button variant="secondary" label={t('common:actions.cancel')} onPress={onDone} />
         <Button

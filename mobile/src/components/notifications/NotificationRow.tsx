@@ -31,7 +31,12 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
       accessibilityLabel={label}
       className="flex-row gap-3"
     >
-      <IconTile {...KIND_APPEARANCES[notification.kind]} />
+      <View>
+        <IconTile {...KIND_APPEARANCES[notification.kind]} />
+        {isNew && (
+          <View className="absolute -right-1 -top-1 h-3.5 w-3.5 rounded-full border-2 border-card bg-highlight" />
+        )}
+      </View>
       <View className="flex-1 gap-0.5">
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="muted">
@@ -41,7 +46,6 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
           {footnote}
         </Text>
       </View>
-      {isNew && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-highlight" />}
     </Card>
   );
 }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CalendarRows } from '@/components/places/CalendarRows';
 import { IconText, ListGroup, ListRow, SectionHeader, SwitchRow } from '@/components/ui';
 import { useCurrentUser } from '@/services/me';
 import type { OwnPlace } from '@/services/places';
@@ -16,6 +16,7 @@ export function AvailabilitySection({ control, place }: SectionProps & { place?:
   const { t } = useTranslation('places');
   const { data: user } = useCurrentUser();
   const { field: active } = useController({ control, name: 'active' });
+  const isFirstPlace = !place && !user?.is_country_locked;
   return (
     <>
       <SectionHeader title={t('availability.title')} />
@@ -28,28 +29,14 @@ export function AvailabilitySection({ control, place }: SectionProps & { place?:
           onValueChange={active.onChange}
           disabled={place?.is_hidden}
         />
-        {place && (
-          <ListRow
-            icon={CalendarDays}
-            title={t('calendar.title')}
-            subtitle={t('availability.calendarHint')}
-            onPress={() => router.push(`/places/${place.id}/calendar`)}
-          />
-        )}
-        {place && (
-          <ListRow
-            icon={CalendarSync}
-            title={t('sync.title')}
-            subtitle={t('availability.syncHint')}
-            onPress={() => router.push(`/places/${place.id}/calendar-sync`)}
-          />
-        )}
+        {place && <CalendarRows placeId={place.id} />}
         <ListRow
           icon={Banknote}
           tone="neutral"
           title={t('availability.currency')}
-          subtitle={t('availability.currencyHint')}
+          subtitle={t(isFirstPlace ? 'availability.currencyWarning' : 'availability.currencyHint')}
           value={place?.currency ?? user?.currency}
+          onPress={isFirstPlace ? () => router.push('/settings/personal-details') : undefined}
         />
       </ListGroup>
       {!place && <IconText icon={CalendarDays} text={t('availability.calendarLater')} />}

@@ -9,8 +9,10 @@ import { NotificationBell } from '@/components/notifications/NotificationBell';
 import {
   ChipGroup,
   EmptyState,
+  ListGroup,
   PagedList,
   Screen,
+  SectionHeader,
   SkeletonList,
   TabHeader,
   TextField,
@@ -20,6 +22,7 @@ import { getCountOptions, joinDetails } from '@/lib/text';
 import { flattenPages } from '@/services/pagination';
 import { usePlaceCounts, usePlaces } from '@/services/places';
 
+import { CalendarRows } from './CalendarRows';
 import { PlaceCard, PlaceCardSkeleton, PlaceRow } from './PlaceCard';
 
 // Above this count the list has dense rows, a search field and a status filter.
@@ -45,6 +48,7 @@ export function MyPlacesScreen() {
   const isFiltered = searchText !== '' || search !== '' || status !== 'all';
   const hasManyPlaces =
     isFiltered || Math.max(activeCount + pausedCount, places.length) > MAX_CARD_COUNT;
+  const onlyPlace = !hasManyPlaces && places.length === 1 ? places[0] : undefined;
   const summary = joinDetails(
     activeCount > 0 ? t('list.activeCount', getCountOptions(activeCount)) : '',
     pausedCount > 0 ? t('list.pausedCount', getCountOptions(pausedCount)) : '',
@@ -118,6 +122,16 @@ export function MyPlacesScreen() {
           hasManyPlaces ? <PlaceRow place={place} /> : <PlaceCard place={place} />
         }
         onRefresh={() => Promise.all([placesQuery.refetch(), countsQuery.refetch()])}
+        footer={
+          onlyPlace && (
+            <View className="gap-3">
+              <SectionHeader title={t('list.calendarTitle')} />
+              <ListGroup>
+                <CalendarRows placeId={onlyPlace.id} />
+              </ListGroup>
+            </View>
+          )
+        }
         empty={emptyState}
         skeleton={
           <SkeletonList count={2}>

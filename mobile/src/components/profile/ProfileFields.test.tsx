@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { useRoleStore } from '@/stores/role';
 import { buildCurrentUser, buildErrorResponse, mockApi, renderScreen } from '@/testing';
 
 import { PersonalDetailsScreen } from './PersonalDetailsScreen';
@@ -20,6 +21,15 @@ describe('profile setup', () => {
     renderScreen(<ProfileSetupScreen />);
 
     expect(await screen.findByRole('button', { name: 'Country: Portugal' })).toBeOnTheScreen();
+  });
+
+  it('lets a new user start as a host', async () => {
+    renderScreen(<ProfileSetupScreen />);
+    await screen.findByLabelText('Display name');
+
+    await userEvent.press(screen.getByRole('radio', { name: /^Hosting/ }));
+
+    expect(useRoleStore.getState().role).toBe('host');
   });
 
   it('shows the server’s phone error and keeps the input', async () => {

@@ -88,10 +88,7 @@ export function AnswerBar({ form, entry, responses }: AnswerBarProps) {
   return (
     <>
       {pendingResponses.length > 0 ? (
-        <ActionBar
-          note={t('respond.note', { name: entry.traveller.display_name })}
-          offlineNote={t('offline')}
-        >
+        <ActionBar note={t('respond.note')} offlineNote={t('offline')}>
           <Button
             label={getButtonLabel()}
             disabled={chosenIds.length === 0 || !isOnline}

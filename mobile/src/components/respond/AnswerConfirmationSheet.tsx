@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ConfirmationSheet, Divider, IconText, Text } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { formatMoney } from '@/lib/money';
 import type { InboxRequest } from '@/services/inbox';
 import type { RequestSummary } from '@/services/requests';
@@ -24,9 +25,11 @@ function AnswerGroupRow({ group, request }: AnswerGroupRowProps) {
   const { action, nightlyMinor, placeNames } = group;
   const names = placeNames.slice(0, MAX_NAMED_PLACE_COUNT).join(', ');
   const unnamedCount = placeNames.length - MAX_NAMED_PLACE_COUNT;
+  const hasLargeText = useHasLargeText();
+  const priceClassName = hasLargeText ? undefined : 'text-right';
   return (
-    <View accessible className="flex-row gap-3">
-      <View className="flex-1">
+    <View accessible className={hasLargeText ? 'gap-1' : 'flex-row gap-3'}>
+      <View className={hasLargeText ? undefined : 'flex-1'}>
         <Text variant="label" color={ACTION_COLORS[action]}>
           {t(`respond.actions.${action}`)}
         </Text>
@@ -35,11 +38,11 @@ function AnswerGroupRow({ group, request }: AnswerGroupRowProps) {
         </Text>
       </View>
       {action !== 'pass' && (
-        <View className="max-w-[60%]">
-          <Text variant="label" className="text-right">
+        <View className={hasLargeText ? undefined : 'max-w-[60%]'}>
+          <Text variant="label" className={priceClassName}>
             {t('common:perNight', { amount: formatMoney(nightlyMinor, request) })}
           </Text>
-          <Text variant="caption" color="muted" className="text-right">
+          <Text variant="caption" color="muted" className={priceClassName}>
             {t('common:totalForNights', {
               amount: formatMoney(nightlyMinor * request.night_count, request),
               count: request.night_count,

@@ -47,7 +47,7 @@ function BudgetCard({ entry: { request, traveller }, responses }: RequestOvervie
   return (
     <GradientCard className="gap-1">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text color="onPrimary" className="shrink">
+        <Text color="onPrimary" numberOfLines={2} className="shrink">
           {t(isOpen ? 'respond.offers' : 'respond.offered', { name: traveller.display_name })}
         </Text>
         <Text variant="subheading" color="onPrimary">

@@ -76,11 +76,10 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
         footer={footer}
         onRefresh={refreshInbox}
       >
+        <OutcomeCard entry={entry} response={firstResponse} />
         {overview}
-        {canAnswer(firstResponse) ? (
+        {canAnswer(firstResponse) && (
           <AnswerOptions form={form} request={request} response={firstResponse} />
-        ) : (
-          <OutcomeCard entry={entry} response={firstResponse} />
         )}
       </Screen>
     );
@@ -106,10 +105,10 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
         onRefresh={refreshInbox}
         header={
           <>
-            {overview}
             {request.state !== 'open' && closingResponse && (
               <OutcomeCard entry={entry} response={closingResponse} />
             )}
+            {overview}
             {entry.pending_count > 1 && (
               <SharedAnswerCard form={form} entry={entry} responsesQuery={responsesQuery} />
             )}

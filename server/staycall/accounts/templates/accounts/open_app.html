@@ -4,7 +4,7 @@
 {% block heading %}Continue in the app{% endblock %}
 
 {% block content %}
-  <p style="margin: 0">Staycall should open by itself. If it doesn't, tap the button.</p>
+  <p style="margin: 0">Staycall should open by itself. If it doesn’t, tap the button.</p>
   {% include "core/button.html" with url=app_url label="Open Staycall" %}
   <script>
     // Parameters arrive in the fragment, which browsers keep out of requests and so out of logs.
