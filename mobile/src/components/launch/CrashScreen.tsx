@@ -2,10 +2,19 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '@/components/ui';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { queryClient } from '@/services/query-client';
 
 /** Replaces the app after an error during rendering. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation('app');
+  const isOnline = useIsOnline();
+
+  function restartApp() {
+    // Cached data may have caused the error and would again. Offline it could not be refetched.
+    if (isOnline) queryClient.removeQueries({ type: 'inactive' });
+    void retry();
+  }
 
   return (
     <Screen>
@@ -13,7 +22,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
         illustration="error"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('crash.action'), onPress: () => void retry() }}
+        action={{ label: t('crash.action'), onPress: restartApp }}
       />
     </Screen>
   );
