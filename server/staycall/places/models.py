@@ -119,6 +119,9 @@ class PlacePhoto(UuidModel):
     class Meta:
         ordering = ("position",)
 
+    def __str__(self) -> str:
+        return f"Photo {self.position + 1} of place {self.place_id}"
+
 
 class FeedErrorCode(models.TextChoices):
     UNREACHABLE = "unreachable"

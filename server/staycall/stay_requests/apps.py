@@ -1,0 +1,6 @@
+from django.apps import AppConfig
+
+
+class StayRequestsConfig(AppConfig):
+    name = "staycall.stay_requests"
+    verbose_name = "Stay requests"
