@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/ui';
 import type { BookingGroup } from '@/services/bookings';
@@ -22,22 +22,29 @@ export function BookingGroupTabs({ value, onChange }: BookingGroupTabsProps) {
   }
 
   return (
-    <View role="tablist" className="mx-5 mb-2 flex-row flex-wrap border-b border-border">
-      {GROUPS.map((group) => (
-        <Touchable
-          key={group}
-          role="tab"
-          aria-selected={group === value}
-          onPress={() => selectGroup(group)}
-          className={`-mb-px min-h-11 grow items-center justify-center border-b-2 px-2 ${
-            group === value ? 'border-highlight' : 'border-transparent'
-          }`}
-        >
-          <Text variant="label" color={group === value ? 'accent' : 'muted'}>
-            {t(`groups.${group}`)}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="mb-2 shrink-0 grow-0"
+      contentContainerClassName="grow px-5"
+    >
+      <View role="tablist" className="grow flex-row border-b border-border">
+        {GROUPS.map((group) => (
+          <Touchable
+            key={group}
+            role="tab"
+            aria-selected={group === value}
+            onPress={() => selectGroup(group)}
+            className={`-mb-px min-h-11 grow items-center justify-center border-b-2 px-2 ${
+              group === value ? 'border-highlight' : 'border-transparent'
+            }`}
+          >
+            <Text variant="label" color={group === value ? 'accent' : 'muted'}>
+              {t(`groups.${group}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
   );
 }

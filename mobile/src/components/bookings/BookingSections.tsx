@@ -22,8 +22,8 @@ export function BookingHeading({ booking }: SectionProps) {
   const { t } = useTranslation('bookings');
   const hostText = t('detail.hostedBy', { name: booking.host.display_name });
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
+      <View className="shrink grow basis-3/5">
         <Text role="heading" variant="heading">
           {booking.place.name}
         </Text>

@@ -63,19 +63,6 @@ export function ContactCard({ booking, contact }: { booking: Booking; contact: B
       <Divider className="mx-4" />
       <View className="flex-row flex-wrap px-1 py-1.5">
         <ContactAction
-          icon={Navigation}
-          label={t('detail.directions')}
-          onPress={() =>
-            openExternalLink(buildMapsUrl(contact, booking.place.name), t('detail.cannotOpenMaps'))
-          }
-        />
-        <ContactAction
-          icon={Copy}
-          label={t('detail.copy')}
-          accessibilityLabel={t('detail.copyAddress')}
-          onPress={copyAddress}
-        />
-        <ContactAction
           icon={Phone}
           label={t('detail.call')}
           accessibilityLabel={t('detail.callName', { name })}
@@ -86,6 +73,24 @@ export function ContactCard({ booking, contact }: { booking: Booking; contact: B
           label={t('detail.message')}
           accessibilityLabel={t('detail.messageName', { name })}
           onPress={() => router.push(`/threads/${booking.response_id}`)}
+        />
+        {booking.role === 'traveller' && (
+          <ContactAction
+            icon={Navigation}
+            label={t('detail.directions')}
+            onPress={() =>
+              openExternalLink(
+                buildMapsUrl(contact, booking.place.name),
+                t('detail.cannotOpenMaps'),
+              )
+            }
+          />
+        )}
+        <ContactAction
+          icon={Copy}
+          label={t('detail.copy')}
+          accessibilityLabel={t('detail.copyAddress')}
+          onPress={copyAddress}
         />
       </View>
     </Card>

@@ -52,7 +52,7 @@ function AreaReach() {
   const hasPin = useRequestDraft((draft) => draft.pin !== null);
   const reach = useDraftReach({ includesStay: false });
   return (
-    <View className="gap-3 px-5 pt-3">
+    <View className="gap-3 pt-3">
       {hasPin ? (
         <ReachSummary reach={reach} hint={t('reach.datesNextHint')} />
       ) : (
@@ -74,15 +74,17 @@ function AreaReach() {
 /** Each part subscribes to the draft itself, so a slider step renders only what shows the radius. */
 export function RadiusPanel() {
   return (
-    <>
-      <ScrollView alwaysBounceVertical={false} className="grow-0" contentContainerClassName="px-5">
-        <View className="flex-row items-center gap-3">
-          <AreaHeading />
-          <RadiusValue />
-        </View>
-        <DraftRadiusSlider />
-      </ScrollView>
+    <ScrollView
+      alwaysBounceVertical={false}
+      className="grow-0"
+      contentContainerClassName="px-5 pb-3"
+    >
+      <View className="flex-row items-center gap-3">
+        <AreaHeading />
+        <RadiusValue />
+      </View>
+      <DraftRadiusSlider />
       <AreaReach />
-    </>
+    </ScrollView>
   );
 }

@@ -38,7 +38,7 @@ export function RequestMapScreen() {
       </View>
       <View
         className="absolute -inset-x-px bottom-0 max-h-[65%] rounded-t-sheet border border-b-0 border-border bg-card pt-5"
-        style={{ ...shadows.floating, paddingBottom: safeArea.bottom + spacing.rowGap }}
+        style={{ ...shadows.floating, paddingBottom: safeArea.bottom }}
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
       >
         <RadiusPanel />

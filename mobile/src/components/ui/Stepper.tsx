@@ -27,8 +27,8 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
   }
 
   return (
-    <View className="flex-row items-center gap-1">
-      <View className="flex-1 pr-2">
+    <View className="flex-row flex-wrap items-center justify-end gap-y-1">
+      <View className="shrink grow pr-3">
         <Text variant="label">{label}</Text>
         {hint && (
           <Text variant="caption" color="muted">
@@ -36,21 +36,23 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
           </Text>
         )}
       </View>
-      <IconButton
-        icon={Minus}
-        label={t('field.decrease', { label })}
-        disabled={value <= min}
-        onPress={() => changeValue(value - 1)}
-      />
-      <Text variant="subheading" className="min-w-9 text-center">
-        {value}
-      </Text>
-      <IconButton
-        icon={Plus}
-        label={t('field.increase', { label })}
-        disabled={value >= max}
-        onPress={() => changeValue(value + 1)}
-      />
+      <View className="flex-row items-center gap-1">
+        <IconButton
+          icon={Minus}
+          label={t('field.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => changeValue(value - 1)}
+        />
+        <Text variant="subheading" className="min-w-9 text-center">
+          {value}
+        </Text>
+        <IconButton
+          icon={Plus}
+          label={t('field.increase', { label })}
+          disabled={value >= max}
+          onPress={() => changeValue(value + 1)}
+        />
+      </View>
     </View>
   );
 }
