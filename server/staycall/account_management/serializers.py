@@ -19,7 +19,7 @@ class CurrentUserSerializer(PublicUserSerializer):
     is_country_locked = serializers.SerializerMethodField()
     is_profile_complete = serializers.BooleanField()
     has_password = serializers.BooleanField()
-    is_current_password_required = serializers.BooleanField()
+    is_current_password_required = serializers.SerializerMethodField()
     created_at = serializers.DateTimeField()
 
     def get_formatted_phone(self, user: User) -> str:
@@ -27,6 +27,9 @@ class CurrentUserSerializer(PublicUserSerializer):
 
     def get_is_country_locked(self, user: User) -> bool:
         return is_country_locked(user)
+
+    def get_is_current_password_required(self, user: User) -> bool:
+        return user.is_current_password_required(self.context["request"].auth)
 
 
 class ProfileInputSerializer(serializers.Serializer[Any]):

@@ -12,7 +12,7 @@ from staycall.core.serializers import validate_input
 class CurrentUserView(AuthenticatedView):
     @extend_schema(operation_id="get_current_user", responses=CurrentUserSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        return Response(CurrentUserSerializer(request.user).data)
+        return Response(CurrentUserSerializer(request.user, context={"request": request}).data)
 
     @extend_schema(
         operation_id="update_profile",
@@ -23,7 +23,7 @@ class CurrentUserView(AuthenticatedView):
         user = update_profile(
             user=request.user, **validate_input(ProfileInputSerializer, request.data)
         )
-        return Response(CurrentUserSerializer(user).data)
+        return Response(CurrentUserSerializer(user, context={"request": request}).data)
 
     @extend_schema(operation_id="delete_account", responses={204: None})
     def delete(self, request: AuthenticatedRequest) -> Response:

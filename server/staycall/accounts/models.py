@@ -1,5 +1,5 @@
 from datetime import timedelta
-from typing import ClassVar
+from typing import TYPE_CHECKING, ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.hashers import make_password
@@ -10,6 +10,9 @@ from django.utils import timezone
 
 from staycall.core.models import RatedModel, UuidModel
 from staycall.core.money import FALLBACK_CURRENCY
+
+if TYPE_CHECKING:
+    from knox.models import AuthToken
 
 # How long after a sign-in by link or code a forgotten password can be replaced.
 PASSWORD_RECOVERY_PERIOD = timedelta(hours=1)
@@ -67,11 +70,14 @@ class User(UuidModel, RatedModel, AbstractBaseUser, PermissionsMixin):
     def has_password(self) -> bool:
         return bool(self.password) and self.has_usable_password()
 
-    @property
-    def is_current_password_required(self) -> bool:
-        """Whether a password change must be confirmed with the current password."""
+    def is_current_password_required(self, auth_token: "AuthToken") -> bool:
+        """Whether the session `auth_token` must confirm a password change with the current one.
+
+        A session that is older than the sign-in by link has proved nothing, so it always must.
+        """
         is_recovering = (
             self.link_signed_in_at is not None
+            and auth_token.created >= self.link_signed_in_at
             and timezone.now() < self.link_signed_in_at + PASSWORD_RECOVERY_PERIOD
         )
         return self.has_password and not is_recovering

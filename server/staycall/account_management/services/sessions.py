@@ -68,7 +68,7 @@ def change_password(
     # A first sign-in by link may have revoked the caller while it waited for the lock.
     if not AuthToken.objects.filter(pk=auth_token.pk).exists():
         raise AuthenticationFailed
-    if user.is_current_password_required and not user.check_password(current_password):
+    if user.is_current_password_required(auth_token) and not user.check_password(current_password):
         raise FieldError(
             "current_password", "That isn't your current password.", code="wrong_password"
         )

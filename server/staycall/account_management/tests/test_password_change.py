@@ -67,3 +67,12 @@ def test_forgotten_password_can_be_replaced_for_an_hour_after_a_link_sign_in(
     clock.shift(timedelta(minutes=elapsed_minutes))
 
     assert change_password(client).status_code == expected_status
+
+
+def test_a_session_older_than_the_link_sign_in_still_needs_the_current_password(user, clock):
+    older_client = create_session_client(user)
+    clock.shift(timedelta(minutes=1))
+
+    sign_in_by_link()
+
+    assert change_password(older_client).status_code == 400
