@@ -163,10 +163,11 @@ test('respond in another currency', async ({ build, openApp }) => {
 
 test('respond before it has loaded', async ({ build, openApp }) => {
   const { host, request } = await build.createPendingStay();
+  const apiPath = `/inbox/${request.id}`;
   const page = await openApp(host, `/respond/${request.id}`, {
-    beforeLoad: (newPage) => holdApi(newPage, /^\/inbox/),
+    beforeLoad: (newPage) => holdApi(newPage, apiPath),
   });
-  await captureLoadingAndError(page, 'respond', /^\/inbox/);
+  await captureLoadingAndError(page, 'respond', apiPath);
 });
 
 test('respond for six rooms', async ({ build, openApp }) => {

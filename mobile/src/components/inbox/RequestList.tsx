@@ -44,7 +44,7 @@ function EmptyInbox({ status, filters, onFiltersChange }: RequestListProps) {
   if (hasNoActivePlace) {
     return (
       <EmptyState
-        illustration="waiting"
+        illustration="places"
         title={t('empty.paused.title', { count: counts.paused_count })}
         message={t('empty.paused.message')}
         action={{ label: t('empty.paused.action'), onPress: () => router.navigate('/places') }}

@@ -3,8 +3,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SwitchRow, Text } from '@/components/ui';
-import { TimeField } from '@/components/ui/TimeField';
+import { SwitchRow, Text, TimeField } from '@/components/ui';
 import type {
   NotificationPreferences,
   PreferenceChanges,

@@ -2,8 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, FormTextField, SectionHeader } from '@/components/ui';
-import { TimeField } from '@/components/ui/TimeField';
+import { Card, FormTextField, SectionHeader, TimeField } from '@/components/ui';
 
 import { MAX_TEXT_LENGTH, type SectionProps } from './place-form';
 

@@ -38,6 +38,7 @@ export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
+export { TimeField } from './TimeField';
 export { ToastOutlet } from './ToastOutlet';
 export { Touchable } from './Touchable';
 export { useBottomClearance } from './use-bottom-clearance';
