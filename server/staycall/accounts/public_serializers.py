@@ -1,12 +1,12 @@
-from typing import Any
-
 from rest_framework import serializers
+
+from staycall.core.row_serializer import RowSerializer
 
 # The columns that PublicUserSerializer reads. A list loads no others.
 PUBLIC_USER_FIELDS = ("display_name", "rating_avg", "rating_count")
 
 
-class PublicUserSerializer(serializers.Serializer[Any]):
+class PublicUserSerializer(RowSerializer):
     """All that one user sees of another without a confirmed booking."""
 
     id = serializers.UUIDField()

@@ -10,6 +10,7 @@ from staycall.accounts.models import Role, User
 from staycall.accounts.public_serializers import PublicUserSerializer
 from staycall.bookings.models import Booking, BookingState
 from staycall.bookings.selectors import BookingGroup
+from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import CurrencyExponentField
 from staycall.places.public_serializers import PlaceReferenceSerializer
 from staycall.reviews.selectors import is_open_for_reviews
@@ -43,7 +44,7 @@ class CancellationInputSerializer(serializers.Serializer[Any]):
     )
 
 
-class BookingSummarySerializer(serializers.Serializer[Any]):
+class BookingSummarySerializer(RowSerializer):
     """A booking in a list. It has no private details, so a cached list never holds any."""
 
     id = serializers.UUIDField()

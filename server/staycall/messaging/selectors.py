@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, Q, QuerySet
+from django.db.models import Count, Prefetch, Q, QuerySet
 
 from staycall.accounts.models import Role, User
 from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
@@ -21,14 +21,19 @@ def filter_thread_responses(user: User) -> QuerySet[PlaceResponse]:
 
 def list_threads(user: User, role: Role) -> QuerySet[Thread]:
     threads = Thread.objects.filter(Q(host=user) if role == Role.HOST else Q(traveller=user))
+    # A second query, because PostgreSQL takes longer to plan one join of all seven tables.
+    responses = select_related_fields(
+        PlaceResponse.objects.all(),
+        request=["state", "expires_at", "check_in", "check_out"],
+        place=PLACE_REFERENCE_FIELDS,
+        booking=["response", "state", "completes_at"],
+    )
     return select_related_fields(
-        threads.order_by("-last_message_at", "-id"),
+        threads.prefetch_related(Prefetch("response", responses)).order_by(
+            "-last_message_at", "-id"
+        ),
         traveller=PUBLIC_USER_FIELDS,
         last_message=["sender", "body", "created_at"],
-        response=["state"],
-        response__request=["state", "expires_at", "check_in", "check_out"],
-        response__place=PLACE_REFERENCE_FIELDS,
-        response__booking=["response", "state", "completes_at"],
     )
 
 

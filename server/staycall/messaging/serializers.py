@@ -6,6 +6,7 @@ from rest_framework import serializers
 from staycall.accounts.models import Role
 from staycall.accounts.public_serializers import PublicUserSerializer
 from staycall.bookings.models import BookingState
+from staycall.core.row_serializer import RowSerializer
 from staycall.messaging.models import MAX_MESSAGE_LENGTH, Message, Thread
 from staycall.messaging.rules import ReadOnlyReason, get_read_only_reason
 from staycall.places.public_serializers import PlaceReferenceSerializer
@@ -46,7 +47,7 @@ class ThreadQuerySerializer(serializers.Serializer[Any]):
     role = serializers.ChoiceField(Role.choices, default=Role.TRAVELLER.value)
 
 
-class MessageSerializer(serializers.Serializer[Any]):
+class MessageSerializer(RowSerializer):
     # The context needs `request` and `are_contacts_visible`.
 
     id = serializers.UUIDField()
@@ -71,7 +72,7 @@ class MessageSerializer(serializers.Serializer[Any]):
         return bool(message.unmasked_body and self.context["are_contacts_visible"])
 
 
-class ThreadBookingSerializer(serializers.Serializer[Any]):
+class ThreadBookingSerializer(RowSerializer):
     id = serializers.UUIDField()
     state = serializers.ChoiceField(BookingState.choices, source="current_state")
 
@@ -111,7 +112,7 @@ class ThreadDetailSerializer(serializers.Serializer[Any]):
         return get_read_only_reason(response)
 
 
-class MessagePreviewSerializer(serializers.Serializer[Any]):
+class MessagePreviewSerializer(RowSerializer):
     sender_id = serializers.UUIDField()
     body = serializers.SerializerMethodField(help_text="The start of the text, always masked.")
     created_at = serializers.DateTimeField()
@@ -120,7 +121,7 @@ class MessagePreviewSerializer(serializers.Serializer[Any]):
         return message.body[:PREVIEW_LENGTH]
 
 
-class ThreadSummarySerializer(serializers.Serializer[Any]):
+class ThreadSummarySerializer(RowSerializer):
     # The context needs `role`.
 
     response_id = serializers.UUIDField()

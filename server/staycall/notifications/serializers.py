@@ -5,6 +5,7 @@ from zoneinfo import available_timezones
 from rest_framework import serializers
 
 from staycall.accounts.models import Role
+from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import CurrencyExponentField, NightlyAmountField
 from staycall.notifications.models import (
     DevicePlatform,
@@ -17,7 +18,7 @@ MAX_DEVICE_TOKEN_LENGTH = 255
 _list_time_zones = cache(available_timezones)
 
 
-class NotificationSubjectSerializer(serializers.Serializer[Any]):
+class NotificationSubjectSerializer(RowSerializer):
     """The facts from which the app words a notification."""
 
     traveller_name = serializers.CharField()
@@ -30,7 +31,7 @@ class NotificationSubjectSerializer(serializers.Serializer[Any]):
     currency_exponent = CurrencyExponentField()
 
 
-class NotificationSerializer(serializers.Serializer[Any]):
+class NotificationSerializer(RowSerializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(NotificationKind.choices)
     role = serializers.ChoiceField(Role.choices, help_text="The recipient's side in the request.")

@@ -6,6 +6,7 @@ from typing import Any
 from django.conf import settings
 from rest_framework import serializers
 
+from staycall.core.row_serializer import RowSerializer
 from staycall.places.models import Amenity, PlaceType
 
 # The columns that PlaceReferenceSerializer and PlaceSummarySerializer read. A list loads no others.
@@ -32,13 +33,13 @@ class MediaUrlField(serializers.FileField):
         return f"{self.url_prefix}{value.name}"
 
 
-class PhotoSerializer(serializers.Serializer[Any]):
+class PhotoSerializer(RowSerializer):
     id = serializers.UUIDField()
     thumbnail_url = MediaUrlField(source="thumbnail")
     large_url = MediaUrlField(source="large")
 
 
-class PlaceReferenceSerializer(serializers.Serializer[Any]):
+class PlaceReferenceSerializer(RowSerializer):
     """Enough to name and picture a place in a list."""
 
     id = serializers.UUIDField()

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from staycall.core.row_serializer import RowSerializer
 from staycall.reviews.models import MAX_REVIEW_LENGTH, MAX_STARS, MIN_STARS, ReviewSubject
 
 
@@ -14,7 +15,7 @@ class OwnReviewQuerySerializer(serializers.Serializer[Any]):
     direction = serializers.ChoiceField(["received", "written"], default="received")
 
 
-class ReviewSerializer(serializers.Serializer[Any]):
+class ReviewSerializer(RowSerializer):
     id = serializers.UUIDField()
     author_id = serializers.UUIDField()
     author_name = serializers.CharField(source="author.display_name")

@@ -6,6 +6,7 @@ from rest_framework import serializers
 
 from staycall.bookings.models import BookingState
 from staycall.core.errors import FieldError
+from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import (
     CurrencyField,
     LatitudeField,
@@ -83,7 +84,7 @@ class StayRequestInputSerializer(AreaAndPartySerializer):
     note = serializers.CharField(max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False)
 
 
-class ResponseCountsSerializer(serializers.Serializer[Any]):
+class ResponseCountsSerializer(RowSerializer):
     offer_count = serializers.IntegerField(help_text="Accepted and countered, and still open.")
     accepted_count = serializers.IntegerField()
     countered_count = serializers.IntegerField()
@@ -98,7 +99,7 @@ class ResponseCountsSerializer(serializers.Serializer[Any]):
         return self.context["response_counts"][instance.id]
 
 
-class RequestBookingSerializer(serializers.Serializer[Any]):
+class RequestBookingSerializer(RowSerializer):
     id = serializers.UUIDField()
     state = serializers.ChoiceField(BookingState.choices, source="current_state")
     place = PlaceReferenceSerializer()

@@ -1,16 +1,15 @@
 """Output that both sides of a request may see."""
 
-from typing import Any
-
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import CurrencyExponentField
 from staycall.stay_requests.models import CloseReason, PlaceResponse, RequestState, ResponseState
 from staycall.stay_requests.transitions import ResponseAction, list_allowed_actions
 
 
-class RequestSummarySerializer(serializers.Serializer[Any]):
+class RequestSummarySerializer(RowSerializer):
     """A request without its pin."""
 
     id = serializers.UUIDField()
@@ -30,7 +29,7 @@ class RequestSummarySerializer(serializers.Serializer[Any]):
     expires_at = serializers.DateTimeField()
 
 
-class ResponseTermsSerializer(serializers.Serializer[Any]):
+class ResponseTermsSerializer(RowSerializer):
     """A response's state and price, in the currency of its request."""
 
     # The context needs `request`, and `unread_counts` by response id.
