@@ -16,7 +16,7 @@ export type OwnPlace = Schemas['OwnPlace'];
 export type OwnPlaceSummary = Schemas['OwnPlaceSummary'];
 export type PlaceInput = Schemas['PlaceInputRequest'];
 
-export interface PlaceFilter {
+interface PlaceFilter {
   search?: string;
   active?: boolean;
 }

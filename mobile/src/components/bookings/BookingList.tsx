@@ -48,8 +48,8 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
   const currentStayCount = bookings.filter(isCurrentStay).length;
   const isConfirmed = group === 'confirmed';
   const promptedBookings = (isConfirmed && promptQuery.data) || [];
-  const showsPictureCards = role === 'traveller' && isConfirmed;
-  const ItemCard = showsPictureCards ? TripCard : BookingCard;
+  const hasPictureCards = role === 'traveller' && isConfirmed;
+  const ItemCard = hasPictureCards ? TripCard : BookingCard;
 
   function renderBooking(booking: BookingSummary, index: number) {
     const section = findSectionStart(index, currentStayCount);
@@ -74,7 +74,7 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
         header={promptedBookings.length > 0 && <ReviewPrompts bookings={promptedBookings} />}
         skeleton={
           <SkeletonList count={4}>
-            {showsPictureCards ? <PictureCardSkeleton /> : <RowSkeleton />}
+            {hasPictureCards ? <PictureCardSkeleton /> : <RowSkeleton />}
           </SkeletonList>
         }
         empty={

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { InboxRequest } from '@/services/inbox';
-import { buildPage, mockApi, renderScreen } from '@/testing';
+import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
 import { buildHostResponse, buildInboxRequest } from '@/testing/inbox';
 import { buildBadges } from '@/testing/notifications';
 
@@ -32,7 +32,7 @@ it('shows a request with its budget, distance and the traveller’s rating', asy
 it('opens Respond from a card', async () => {
   const { getPathname } = renderInbox([buildInboxRequest()]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /Tomás/ }));
+  await pressButton(/Tomás/);
 
   expect(getPathname()).toBe('/respond/request-1');
 });
@@ -54,7 +54,7 @@ it('shows the counter on an answered card', async () => {
 it('asks the server for the chosen sort', async () => {
   const { calls } = renderInbox([buildInboxRequest()]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Sort by: Newest' }));
+  await pressButton('Sort by: Newest');
   await userEvent.press(await screen.findByRole('radio', { name: 'Highest budget' }));
 
   await waitFor(() => expect(calls.at(-1)?.query).toEqual({ status: 'new', sort: 'budget' }));
@@ -63,7 +63,7 @@ it('asks the server for the chosen sort', async () => {
 it('asks the server for the chosen place', async () => {
   const { calls } = renderInbox([buildInboxRequest()]);
 
-  await userEvent.press(await screen.findByRole('button', { name: /All places/ }));
+  await pressButton(/All places/);
   await userEvent.press(await screen.findByRole('radio', { name: 'Garden Studio' }));
 
   await waitFor(() => expect(calls.at(-1)?.query.place_id).toBe('place-2'));
@@ -76,10 +76,10 @@ it('passes only the selected requests', async () => {
     buildInboxRequest({ id: 'request-2', travellerName: 'Anika' }),
   ]);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Select' }));
+  await pressButton('Select');
   await userEvent.press(screen.getByRole('checkbox', { name: /Anika/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Pass 1 request' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Yes, pass' }));
+  await pressButton('Yes, pass');
 
   expect(await screen.findByText('Passed 1 request')).toBeOnTheScreen();
   expect(passCalls.map((call) => call.body)).toEqual([{ request_ids: ['request-2'] }]);
@@ -94,7 +94,7 @@ it('says why nothing arrives when every place is paused', async () => {
 it('leads a host without places to add one', async () => {
   const { getPathname } = renderInbox([], { counts: { active_count: 0, paused_count: 0 } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Add a place' }));
+  await pressButton('Add a place');
 
   expect(getPathname()).toBe('/places/new');
 });

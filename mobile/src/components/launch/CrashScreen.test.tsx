@@ -1,7 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import { queryClient } from '@/services/query-client';
-import { renderScreen } from '@/testing';
+import { pressButton, renderScreen } from '@/testing';
 
 import { CrashScreen } from './CrashScreen';
 
@@ -10,7 +8,7 @@ const QUERY_KEY = ['bookings', 'booking-1'];
 async function retryAfterCrash({ isOnline }: { isOnline: boolean }) {
   renderScreen(<CrashScreen error={new Error('Render failed')} retry={jest.fn()} />, { isOnline });
   queryClient.setQueryData(QUERY_KEY, { id: 'booking-1' });
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 }
 
 it('drops the cached data before a retry', async () => {

@@ -6,6 +6,7 @@ import { useAdapters } from '@/adapters/context';
 import type { InteractiveMapProps, MapInsets } from '@/adapters/map/types';
 import { Badge, Chip } from '@/components/ui';
 import { normalizeCoordinate } from '@/lib/geo';
+import { spacing } from '@/theme';
 
 import { GridMap } from './grid/GridMap';
 import { useTileStatus } from './use-tile-status';
@@ -37,7 +38,7 @@ export function MapSurface({
       {tiles.hasFailed ? (
         <>
           <GridMap {...mapProps} />
-          <View className="absolute left-5" style={{ top: insets.top + 12 }}>
+          <View className="absolute left-5" style={{ top: insets.top + spacing.rowGap }}>
             {tiles.canRetry ? (
               <Chip icon={RotateCw} label={t('reloadTiles')} onPress={tiles.retry} />
             ) : (

@@ -6,7 +6,7 @@ import type { MapCamera, MapInsets } from '@/adapters/map/types';
 import { MapSurface, MyLocationButton, useInitialMapCenter, WORLD_CAMERA } from '@/components/map';
 import type { Coordinate } from '@/lib/geo';
 import { updateRequestDraft, useRequestDraft } from '@/stores/request-draft';
-import { haptics } from '@/theme';
+import { haptics, spacing } from '@/theme';
 
 import { getCameraRadiusKm } from './radius-scale';
 
@@ -52,7 +52,7 @@ export function RequestMap({ insets }: { insets: MapInsets }) {
         radiusKm={radiusKm}
         onPinChange={dropPin}
       />
-      <View className="absolute right-5" style={{ bottom: insets.bottom + 12 }}>
+      <View className="absolute right-5" style={{ bottom: insets.bottom + spacing.rowGap }}>
         <MyLocationButton showLabel={pin === null} onLocate={dropPin} />
       </View>
     </>

@@ -1,17 +1,13 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { cachePlace, type OwnPlace } from '@/services/places';
-import { buildErrorResponse, mockApi, renderScreen, setOnline } from '@/testing';
+import { buildErrorResponse, mockApi, pressButton, renderScreen, setOnline } from '@/testing';
 import { buildOwnPlace, buildPhoto } from '@/testing/places';
 
 import { EditPlaceScreen } from './EditPlaceScreen';
 import { PlaceEditor } from './PlaceEditor';
 
 const PIN = { lat: 38.72, lng: -9.14 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillRequiredFields() {
   fireEvent.changeText(await screen.findByLabelText('Name'), ' Casa das Janelas ');

@@ -8,6 +8,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { InteractiveMapProps } from '@/adapters/map/types';
 import { IconButton } from '@/components/ui';
 import type { Coordinate } from '@/lib/geo';
+import { spacing } from '@/theme';
 
 import { panPosition, projectCoordinate, unprojectPoint, zoomPosition } from '../viewport';
 import type { MapFrame, Point, Viewport } from '../viewport';
@@ -93,7 +94,10 @@ function MeasuredGridMap({
         />
       ))}
       <ScaleBar viewport={viewport} />
-      <View className="absolute right-5 z-10 gap-2" style={{ top: frame.insets.top + 12 }}>
+      <View
+        className="absolute right-5 z-10 gap-2"
+        style={{ top: frame.insets.top + spacing.rowGap }}
+      >
         <IconButton icon={Plus} label={t('zoomIn')} onPress={() => zoomBy(ZOOM_STEP_FACTOR)} />
         <IconButton
           icon={Minus}

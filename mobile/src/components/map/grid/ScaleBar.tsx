@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { formatCount } from '@/lib/text';
+import { spacing } from '@/theme';
 
 import { getScale, type Viewport } from '../viewport';
 
@@ -21,7 +22,7 @@ export function ScaleBar({ viewport }: { viewport: Viewport }) {
       role="img"
       accessibilityLabel={t('scale.label', { distance })}
       className="pointer-events-none absolute left-5"
-      style={{ bottom: viewport.insets.bottom + 12 }}
+      style={{ bottom: viewport.insets.bottom + spacing.rowGap }}
     >
       <Text variant="badge">{distance}</Text>
       <View className="h-1.5 border-x-2 border-b-2 border-foreground" style={{ width }} />
