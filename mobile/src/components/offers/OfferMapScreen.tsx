@@ -46,11 +46,11 @@ function SelectedOfferCard({ offer, request }: OfferProps) {
   return (
     <Card onPress={() => router.push(`/offers/${offer.id}`)} padded={false}>
       <PlacePicture place={offer.place} className="aspect-[7/2]" />
-      <View className="px-4 py-3">
-        <OfferFacts offer={offer} request={request} />
-      </View>
       <View className="absolute inset-x-3 top-3">
         <OfferBadge offer={offer} request={request} />
+      </View>
+      <View className="px-4 py-3">
+        <OfferFacts offer={offer} request={request} />
       </View>
     </Card>
   );
