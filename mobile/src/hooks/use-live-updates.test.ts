@@ -46,7 +46,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-test('2,000 offers in 10 seconds cause 7 refetches and end with the last one', async () => {
+it('2,000 offers in 10 seconds cause 7 refetches and end with the last one', async () => {
   for (let index = 0; index < 2000; index += 1) {
     publishOffer();
     await jest.advanceTimersByTimeAsync(5);
@@ -57,7 +57,7 @@ test('2,000 offers in 10 seconds cause 7 refetches and end with the last one', a
   expect(queryClient.getQueryData(['responses'])).toBe(2000);
 });
 
-test('an event during a first load is not lost', async () => {
+it('an event during a first load is not lost', async () => {
   void queryClient.resetQueries();
 
   publishOffer();
@@ -66,7 +66,7 @@ test('an event during a first load is not lost', async () => {
   expect(queryClient.getQueryData(['responses'])).toBe(1);
 });
 
-test('a reconnect refetches what changed while the socket was down', async () => {
+it('a reconnect refetches what changed while the socket was down', async () => {
   getLatestSocket().drop();
   serverOfferCount = 3;
 
@@ -77,14 +77,14 @@ test('a reconnect refetches what changed while the socket was down', async () =>
   expect(queryClient.getQueryData(['responses'])).toBe(3);
 });
 
-test('the socket closes in the background and reopens at once in the foreground', () => {
+it('the socket closes in the background and reopens at once in the foreground', () => {
   act(() => focusManager.setFocused(false));
   act(() => focusManager.setFocused(true));
 
   expect(FakeWebSocket.instances.map((socket) => socket.isClosed)).toEqual([true, false]);
 });
 
-test('the socket closes on sign-out', () => {
+it('the socket closes on sign-out', () => {
   act(() => useAuthStore.setState({ token: null }));
 
   expect(getLatestSocket().isClosed).toBe(true);

@@ -8,7 +8,7 @@ async function syncMessages() {
   return (await queryClient.fetchQuery(options)).messages;
 }
 
-test('a sync fetches only the messages after the last cached one', async () => {
+it('a sync fetches only the messages after the last cached one', async () => {
   mockMessagePages(buildMessages(2));
   await syncMessages();
   const calls = mockMessagePages(buildMessages(4));
@@ -19,7 +19,7 @@ test('a sync fetches only the messages after the last cached one', async () => {
   expect(messages.map((message) => message.sequence)).toEqual([1, 2, 3, 4]);
 });
 
-test('more than a page of new messages replaces the cache instead of leaving a gap', async () => {
+it('more than a page of new messages replaces the cache instead of leaving a gap', async () => {
   mockMessagePages(buildMessages(2));
   await syncMessages();
   mockMessagePages(buildMessages(120));
@@ -29,7 +29,7 @@ test('more than a page of new messages replaces the cache instead of leaving a g
   expect([messages.length, messages[0]?.sequence]).toEqual([50, 71]);
 });
 
-test('cached contacts are replaced once the booking has ended', async () => {
+it('cached contacts are replaced once the booking has ended', async () => {
   mockMessagePages([buildMessage(1, { body: '912 345 678' })], { areContactsVisible: true });
   await syncMessages();
   mockMessagePages([buildMessage(1, { body: '•••••' })]);

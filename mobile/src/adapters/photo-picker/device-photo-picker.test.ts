@@ -12,7 +12,7 @@ function mockSelection(...uris: string[]) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets });
 }
 
-test('returns no more photos than asked for, since some Android pickers ignore the limit', async () => {
+it('returns no more photos than asked for, since some Android pickers ignore the limit', async () => {
   mockSelection('file:///cache/first.jpg', 'file:///cache/second.jpg');
 
   const photos = await devicePhotoPickerAdapter.pickPhotos(1);
@@ -20,7 +20,7 @@ test('returns no more photos than asked for, since some Android pickers ignore t
   expect(photos).toMatchObject([{ uri: 'file:///cache/first.jpg', fileName: 'first.jpg' }]);
 });
 
-test('returns no photos when the user cancels', async () => {
+it('returns no photos when the user cancels', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await devicePhotoPickerAdapter.pickPhotos(12)).toEqual([]);

@@ -27,7 +27,7 @@ function setProjectId(projectId: string | undefined) {
   Object.assign(Constants, { expoConfig: { extra: { eas: { projectId } } } });
 }
 
-test.each([
+it.each([
   [{ granted: true, canAskAgain: true }, 'granted'],
   [{ granted: false, canAskAgain: true }, 'undetermined'],
   [{ granted: false, canAskAgain: false }, 'denied'],
@@ -39,7 +39,7 @@ test.each([
   expect(await devicePushAdapter.getPermission()).toBe(permission);
 });
 
-test('only Android creates a channel when asking for permission', async () => {
+it('only Android creates a channel when asking for permission', async () => {
   notifications.setNotificationChannelAsync.mockClear();
 
   await devicePushAdapter.requestPermission();
@@ -48,13 +48,13 @@ test('only Android creates a channel when asking for permission', async () => {
   expect(channelIds).toEqual(Platform.select({ android: ['default'], default: [] }));
 });
 
-test('a build without a project id has no registration', async () => {
+it('a build without a project id has no registration', async () => {
   setProjectId(undefined);
 
   expect(await devicePushAdapter.getRegistration()).toBeNull();
 });
 
-test('the registration has the token and the platform', async () => {
+it('the registration has the token and the platform', async () => {
   setProjectId('project-1');
 
   expect(await devicePushAdapter.getRegistration()).toEqual({
@@ -63,7 +63,7 @@ test('the registration has the token and the platform', async () => {
   });
 });
 
-test('a launch tap that is also sent to the listener is reported once', () => {
+it('a launch tap that is also sent to the listener is reported once', () => {
   const response = { notification, actionIdentifier: 'default' };
   notifications.getLastNotificationResponse.mockReturnValue(response);
   const listener = jest.fn();
@@ -74,7 +74,7 @@ test('a launch tap that is also sent to the listener is reported once', () => {
   expect(listener.mock.calls).toEqual([[{ id: 1 }]]);
 });
 
-test('a foreground push goes to the listener instead of a system banner', async () => {
+it('a foreground push goes to the listener instead of a system banner', async () => {
   const listener = jest.fn();
   devicePushAdapter.subscribeToForegroundMessages(listener);
 

@@ -28,7 +28,7 @@ async function connectFeed(url: string) {
   await pressButton('Connect');
 }
 
-test('a webcal link is connected over HTTPS', async () => {
+it('a webcal link is connected over HTTPS', async () => {
   const calls = mockApi('post', '/places/:id/calendar-feeds', buildSync([buildCalendarFeed()]));
   renderSync();
 
@@ -38,7 +38,7 @@ test('a webcal link is connected over HTTPS', async () => {
   expect(calls[0]?.body).toEqual({ url: 'https://rentals.example/1.ics' });
 });
 
-test('a refused link shows the reason beside the field', async () => {
+it('a refused link shows the reason beside the field', async () => {
   const refusal = buildErrorResponse(400, { code: 'feed_duplicate', attr: 'url' });
   mockApi('post', '/places/:id/calendar-feeds', refusal);
   renderSync();
@@ -48,14 +48,14 @@ test('a refused link shows the reason beside the field', async () => {
   expect(await screen.findByHintText('This calendar is already connected.')).toBeOnTheScreen();
 });
 
-test('a failed feed says why, and that its nights stay blocked', async () => {
+it('a failed feed says why, and that its nights stay blocked', async () => {
   renderSync([buildCalendarFeed({ last_error: 'invalid_calendar' })]);
 
   expect(await screen.findByText(/^This link didn’t give us a calendar/)).toBeOnTheScreen();
   expect(screen.getByText('The 3 nights from the last good sync stay blocked.')).toBeOnTheScreen();
 });
 
-test('a requested sync shows its result when the worker has finished', async () => {
+it('a requested sync shows its result when the worker has finished', async () => {
   renderSync([buildCalendarFeed({ is_sync_requested: true })]);
   await screen.findByText('Syncing…');
 
@@ -64,7 +64,7 @@ test('a requested sync shows its result when the worker has finished', async () 
   expect(await screen.findByText(/5 nights blocked/, {}, { timeout: 10_000 })).toBeOnTheScreen();
 });
 
-test('the export link is copied', async () => {
+it('the export link is copied', async () => {
   renderSync();
 
   await pressButton('Copy link');
@@ -73,7 +73,7 @@ test('the export link is copied', async () => {
   expect(setStringAsync).toHaveBeenCalledWith(EXPORT_URL);
 });
 
-test('a confirmed reset shows the new export link', async () => {
+it('a confirmed reset shows the new export link', async () => {
   const newSync = { ...buildSync(), export_url: 'https://staycall.example/calendar.ics?token=new' };
   mockApi('post', '/places/:id/calendar-sync/reset-export', newSync);
   renderSync();

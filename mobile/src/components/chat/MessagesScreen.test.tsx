@@ -11,7 +11,7 @@ beforeEach(() => {
   mockApi('get', '/badges', buildBadges());
 });
 
-test('a row names its unread count and opens the thread', async () => {
+it('a row names its unread count and opens the thread', async () => {
   mockApi('get', '/threads', buildPage([buildThreadSummary({ unread_count: 2 })]));
   const { getPathname } = renderScreen(<MessagesScreen />);
 
@@ -20,7 +20,7 @@ test('a row names its unread count and opens the thread', async () => {
   expect(getPathname()).toBe('/threads/response-1');
 });
 
-test('a host sees the guest and their own last message', async () => {
+it('a host sees the guest and their own last message', async () => {
   const calls = mockApi('get', '/threads', buildPage([buildThreadSummary()]));
 
   renderScreen(<MessagesScreen />, { role: 'host' });
@@ -29,7 +29,7 @@ test('a host sees the guest and their own last message', async () => {
   expect(calls[0]?.query).toEqual({ role: 'host' });
 });
 
-test('a draft replaces the preview of a read thread', async () => {
+it('a draft replaces the preview of a read thread', async () => {
   mockApi('get', '/threads', buildPage([buildThreadSummary()]));
   setMessageDraft('response-1', 'Is there a lift?');
 
@@ -38,7 +38,7 @@ test('a draft replaces the preview of a read thread', async () => {
   expect(await screen.findByText('Draft: Is there a lift?')).toBeOnTheScreen();
 });
 
-test('an empty list leads a host to the inbox', async () => {
+it('an empty list leads a host to the inbox', async () => {
   mockApi('get', '/threads', buildPage([]));
   const { getPathname } = renderScreen(<MessagesScreen />, { role: 'host' });
 

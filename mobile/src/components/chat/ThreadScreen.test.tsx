@@ -43,7 +43,7 @@ async function sendMessage(body: string) {
   await userEvent.press(getSendButton());
 }
 
-test('a sent message moves from the input to the list', async () => {
+it('a sent message moves from the input to the list', async () => {
   await openThread();
   const calls = mockApi('post', MESSAGES_PATH, OWN_MESSAGE);
 
@@ -54,7 +54,7 @@ test('a sent message moves from the input to the list', async () => {
   expect(getInput()).toHaveDisplayValue('');
 });
 
-test('a retry repeats the idempotency key', async () => {
+it('a retry repeats the idempotency key', async () => {
   await openThread();
   const failedCalls = mockApi('post', MESSAGES_PATH, buildErrorResponse(500));
   await sendMessage('Hello');
@@ -68,7 +68,7 @@ test('a retry repeats the idempotency key', async () => {
   expect(keys).toEqual([expect.any(String), keys[0]]);
 });
 
-test('a failed message can be deleted', async () => {
+it('a failed message can be deleted', async () => {
   await openThread();
   mockApi('post', MESSAGES_PATH, buildErrorResponse(500));
   await sendMessage('Hello');
@@ -78,7 +78,7 @@ test('a failed message can be deleted', async () => {
   expect(screen.queryByText('Hello')).toBeNull();
 });
 
-test('a blank draft cannot be sent', async () => {
+it('a blank draft cannot be sent', async () => {
   await openThread();
 
   fireEvent.changeText(getInput(), ' \n');
@@ -86,7 +86,7 @@ test('a blank draft cannot be sent', async () => {
   expect(getSendButton()).toBeDisabled();
 });
 
-test('sending is disabled while the socket is down, and the draft stays', async () => {
+it('sending is disabled while the socket is down, and the draft stays', async () => {
   await openThread();
   fireEvent.changeText(getInput(), 'Hello');
 
@@ -96,7 +96,7 @@ test('sending is disabled while the socket is down, and the draft stays', async 
   expect(getInput()).toHaveDisplayValue('Hello');
 });
 
-test.each([
+it.each([
   [1799, 0],
   [1800, 1],
 ])('a draft of %d characters shows %d counters', async (length, expectedCount) => {
@@ -107,7 +107,7 @@ test.each([
   expect(screen.queryAllByText(/\/ 2,000$/)).toHaveLength(expectedCount);
 });
 
-test('typing does not render the list', async () => {
+it('typing does not render the list', async () => {
   const renderList = jest.spyOn(messageList, 'MessageList');
   await openThread({ messages: buildMessages(3) });
   const renderCount = renderList.mock.calls.length;
@@ -119,7 +119,7 @@ test('typing does not render the list', async () => {
   renderList.mockRestore();
 });
 
-test('a message that arrives is shown and marked read', async () => {
+it('a message that arrives is shown and marked read', async () => {
   const messages: Message[] = [];
   const { readCalls } = await openThread({ messages });
 
@@ -130,7 +130,7 @@ test('a message that arrives is shown and marked read', async () => {
   await waitFor(() => expect(readCalls.map((call) => call.body)).toEqual([{ sequence: 1 }]));
 });
 
-test('a masked message says why', async () => {
+it('a masked message says why', async () => {
   await openThread({ messages: [{ ...OWN_MESSAGE, is_masked: true }] });
 
   expect(
@@ -138,7 +138,7 @@ test('a masked message says why', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a closed thread says why in place of the input', async () => {
+it('a closed thread says why in place of the input', async () => {
   const thread = buildThread({
     read_only_reason: 'response_closed',
     response: { state: 'declined', close_reason: 'booked_elsewhere', allowed_actions: [] },
@@ -150,7 +150,7 @@ test('a closed thread says why in place of the input', async () => {
   expect(screen.queryByLabelText('Write a message')).toBeNull();
 });
 
-test('a host who has not answered can go to Respond', async () => {
+it('a host who has not answered can go to Respond', async () => {
   const thread = buildThread({
     role: 'host',
     response: { state: 'pending', allowed_actions: ['accept', 'counter', 'pass'] },
@@ -162,13 +162,13 @@ test('a host who has not answered can go to Respond', async () => {
   expect(getPathname()).toBe('/respond/request-1');
 });
 
-test('opening a thread switches to its role', async () => {
+it('opening a thread switches to its role', async () => {
   await openThread({ thread: buildThread({ role: 'host' }) });
 
   expect(useRoleStore.getState().role).toBe('host');
 });
 
-test('a booked thread links to its booking', async () => {
+it('a booked thread links to its booking', async () => {
   const thread = buildThread({
     booking: { id: 'booking-1', state: 'confirmed' },
     response: { state: 'booked', allowed_actions: [] },
@@ -180,7 +180,7 @@ test('a booked thread links to its booking', async () => {
   expect(getPathname()).toBe('/bookings/booking-1');
 });
 
-test('a long press on a message offers to copy it', async () => {
+it('a long press on a message offers to copy it', async () => {
   await openThread({ messages: buildMessages(1) });
 
   await userEvent.longPress(screen.getByRole('button', { name: /Message 1$/ }));

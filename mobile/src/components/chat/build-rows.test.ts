@@ -15,19 +15,19 @@ function buildMessagesAt(...localTimes: string[]): Message[] {
   return localTimes.map((time, index) => buildMessage(index + 1, { created_at: time }));
 }
 
-test('a day starts at local midnight', () => {
+it('a day starts at local midnight', () => {
   const messages = buildMessagesAt('2027-03-01T23:58', '2027-03-01T23:59', '2027-03-02T00:00');
 
   expect(buildMessageRows(messages).map((row) => row.startsDay)).toEqual([true, false, true]);
 });
 
-test('a pause of five minutes ends a group', () => {
+it('a pause of five minutes ends a group', () => {
   const messages = buildMessagesAt('2027-03-01T12:00', '2027-03-01T12:04', '2027-03-01T12:09');
 
   expect(buildMessageRows(messages).map((row) => row.endsGroup)).toEqual([false, true, true]);
 });
 
-test.each([
+it.each([
   [1, 'sent'],
   [2, 'read'],
 ])('with read sequence %d the latest own message alone is %s', (readSequence, expected) => {
@@ -39,7 +39,7 @@ test.each([
   expect(receipts).toEqual([undefined, expected, undefined]);
 });
 
-test('an outgoing message that the server has stored shows once', () => {
+it('an outgoing message that the server has stored shows once', () => {
   const rows = buildRows({
     ...DEFAULTS,
     messages: [buildMessage(1, { sender_id: 'user-1', idempotency_key: 'key-1' })],

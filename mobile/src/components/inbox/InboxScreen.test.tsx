@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { InboxRequest } from '@/services/inbox';
 import { buildPage, mockApi, pressButton, renderScreen } from '@/testing';
@@ -83,6 +84,18 @@ it('passes only the selected requests', async () => {
 
   expect(await screen.findByText('Passed 1 request')).toBeOnTheScreen();
   expect(passCalls.map((call) => call.body)).toEqual([{ request_ids: ['request-2'] }]);
+});
+
+it('leaves the selection on Android Back', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  renderInbox([buildInboxRequest()]);
+  await pressButton('Select');
+
+  act(() => void addListener.mock.lastCall?.[1]());
+  platform.restore();
+
+  expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
 });
 
 it('says why nothing arrives when every place is paused', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionBar, Button, ConfirmationSheet } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { toast } from '@/lib/toast';
 import { toastError } from '@/services/error-messages';
@@ -20,6 +21,7 @@ export function PassSelectionBar({ requestIds, onDone }: PassSelectionBarProps) 
   // Fixed when the sheet opens, because passed requests leave `requestIds` before it closes.
   const [confirmingIds, setConfirmingIds] = useState<string[]>([]);
   const count = confirmingIds.length;
+  useAndroidBack(onDone);
 
   function confirmPass() {
     passRequests.mutate(confirmingIds, {

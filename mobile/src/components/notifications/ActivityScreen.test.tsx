@@ -13,7 +13,7 @@ function renderActivity(...notifications: Notification[]) {
   return renderScreen(<ActivityScreen />, { url: '/activity' });
 }
 
-test('the bell shows the unread count and opens Activity', async () => {
+it('the bell shows the unread count and opens Activity', async () => {
   mockApi('get', '/badges', buildBadges({ unread_notification_count: 3 }));
   const { getPathname } = renderScreen(<NotificationBell />);
 
@@ -22,14 +22,14 @@ test('the bell shows the unread count and opens Activity', async () => {
   expect(getPathname()).toBe('/activity');
 });
 
-test('an offer shows its place, dates and price', async () => {
+it('an offer shows its place, dates and price', async () => {
   renderActivity(buildNotification({ kind: 'offer_countered', subject: { nightly_minor: 7800 } }));
 
   expect(await screen.findByText('Alfama Terrace sent a counter-offer')).toBeOnTheScreen();
   expect(screen.getByText(/^Lisbon · 10–13 Jul.* · €78 a night$/)).toBeOnTheScreen();
 });
 
-test.each([
+it.each([
   [{ kind: 'booking_cancelled', role: 'host' }, 'Maya cancelled their booking'],
   [{ kind: 'booking_cancelled', role: 'traveller' }, 'Alfama Terrace cancelled your booking'],
   [{ kind: 'offer_accepted', place_count: 3 }, 'Alfama Terrace and 2 more accepted your price'],
@@ -43,7 +43,7 @@ test.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
-test('a kind from a newer server is left out', async () => {
+it('a kind from a newer server is left out', async () => {
   const unknown = { ...buildNotification({ id: 'unknown' }), kind: 'price_alert' };
   mockApi('get', '/notifications', buildPage([unknown, buildNotification()]));
   renderScreen(<ActivityScreen />, { url: '/activity' });
@@ -51,7 +51,7 @@ test('a kind from a newer server is left out', async () => {
   expect(await screen.findAllByRole('button', { name: /Lisbon/ })).toHaveLength(1);
 });
 
-test('unread notifications are marked as read and stay highlighted', async () => {
+it('unread notifications are marked as read and stay highlighted', async () => {
   const calls = mockApi('post', '/notifications/read');
   renderActivity(
     buildNotification({ id: 'newest', read_at: null }),
@@ -63,7 +63,7 @@ test('unread notifications are marked as read and stay highlighted', async () =>
   expect(screen.getAllByRole('button', { name: /^New · / })).toHaveLength(2);
 });
 
-test('a host notification opens its request in the host role', async () => {
+it('a host notification opens its request in the host role', async () => {
   const { getPathname } = renderActivity(
     buildNotification({ kind: 'request_received', role: 'host' }),
   );
@@ -74,7 +74,7 @@ test('a host notification opens its request in the host role', async () => {
   expect(useRoleStore.getState().role).toBe('host');
 });
 
-test('an empty list offers the notification settings', async () => {
+it('an empty list offers the notification settings', async () => {
   const { getPathname } = renderActivity();
 
   await pressButton('Choose your notifications');
@@ -82,7 +82,7 @@ test('an empty list offers the notification settings', async () => {
   expect(getPathname()).toBe('/settings/notifications');
 });
 
-test('a failed load offers a retry', async () => {
+it('a failed load offers a retry', async () => {
   mockApi('get', '/notifications', buildErrorResponse(400, { code: 'invalid_cursor' }));
   renderScreen(<ActivityScreen />, { url: '/activity' });
   const retryButton = await screen.findByRole('button', { name: 'Try again' });

@@ -37,7 +37,7 @@ async function saveMinimumBudget(text: string) {
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 
-test('switching a category off saves only that category', async () => {
+it('switching a category off saves only that category', async () => {
   const { getChanges } = renderSettings();
 
   await userEvent.press(await screen.findByRole('switch', { name: 'Reviews' }));
@@ -46,7 +46,7 @@ test('switching a category off saves only that category', async () => {
   expect(screen.getByRole('switch', { name: 'Reviews' })).not.toBeChecked();
 });
 
-test('a failed change is reported and its switch returns', async () => {
+it('a failed change is reported and its switch returns', async () => {
   renderSettings();
   mockApi('patch', PATH, buildErrorResponse(400, { code: 'refused', detail: 'Not saved.' }));
 
@@ -56,7 +56,7 @@ test('a failed change is reported and its switch returns', async () => {
   await waitFor(() => expect(screen.getByRole('switch', { name: 'Reviews' })).toBeChecked());
 });
 
-test('quiet hours are saved with the time zone of the phone', async () => {
+it('quiet hours are saved with the time zone of the phone', async () => {
   const { getChanges } = renderSettings({ quiet_hours_enabled: true });
 
   await pressButton('From: 22:00');
@@ -70,7 +70,7 @@ test('quiet hours are saved with the time zone of the phone', async () => {
   );
 });
 
-test('a minimum budget is saved in minor units', async () => {
+it('a minimum budget is saved in minor units', async () => {
   const { getChanges } = renderSettings();
 
   await saveMinimumBudget('60,50');
@@ -79,7 +79,7 @@ test('a minimum budget is saved in minor units', async () => {
   expect(getChanges()).toEqual([{ minimum_budget_minor: 6050 }]);
 });
 
-test('an empty minimum budget removes the minimum', async () => {
+it('an empty minimum budget removes the minimum', async () => {
   const { getChanges } = renderSettings({ minimum_budget_minor: 6000 });
 
   await saveMinimumBudget('');
@@ -88,7 +88,7 @@ test('an empty minimum budget removes the minimum', async () => {
   expect(getChanges()).toEqual([{ minimum_budget_minor: null }]);
 });
 
-test('offline, the settings are disabled with the reason', async () => {
+it('offline, the settings are disabled with the reason', async () => {
   renderSettings();
   await screen.findByRole('switch', { name: 'Offers' });
 
@@ -98,7 +98,7 @@ test('offline, the settings are disabled with the reason', async () => {
   expect(screen.getByText(/Reconnect to change these settings/)).toBeOnTheScreen();
 });
 
-test('granting the permission removes the notice', async () => {
+it('granting the permission removes the notice', async () => {
   renderSettings();
 
   await pressButton('Turn on notifications');
@@ -106,7 +106,7 @@ test('granting the permission removes the notice', async () => {
   await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
 });
 
-test('a denied permission links to the system settings', async () => {
+it('a denied permission links to the system settings', async () => {
   const adapters = createAdapters();
   jest.mocked(adapters.push.getPermission).mockResolvedValue('denied');
   renderSettings({}, adapters);

@@ -58,13 +58,13 @@ async function renderApp(overrides: Partial<PushAdapter> = {}, url = '/') {
 }
 
 describe('permission', () => {
-  test('an allowed phone is registered at launch', async () => {
+  it('an allowed phone is registered at launch', async () => {
     const { registrations } = await renderApp({ getPermission: async () => 'granted' });
 
     await waitFor(() => expect(registrations.map((call) => call.body)).toEqual([REGISTRATION]));
   });
 
-  test('the system is asked only after the explanation is accepted', async () => {
+  it('the system is asked only after the explanation is accepted', async () => {
     const { push, registrations } = await renderApp();
     await userEvent.press(screen.getByRole('button', { name: 'Send' }));
     const allowButton = await screen.findByRole('button', { name: 'Turn on notifications' });
@@ -75,7 +75,7 @@ describe('permission', () => {
     await waitFor(() => expect(registrations).toHaveLength(1));
   });
 
-  test('a role is prompted once', async () => {
+  it('a role is prompted once', async () => {
     usePushPromptStore.setState({ promptedRoles: ['traveller'] });
     await renderApp();
 
@@ -84,7 +84,7 @@ describe('permission', () => {
     expect(screen.queryByText('Know when a place answers')).toBeNull();
   });
 
-  test('a denied permission is not prompted for', async () => {
+  it('a denied permission is not prompted for', async () => {
     await renderApp({ getPermission: async () => 'denied' });
 
     await userEvent.press(screen.getByRole('button', { name: 'Send' }));
@@ -94,7 +94,7 @@ describe('permission', () => {
 });
 
 describe('taps', () => {
-  test.each([
+  it.each([
     [{ kind: 'request_received', role: 'host' }, '/respond/request-1'],
     [{ kind: 'offer_accepted', role: 'traveller' }, '/requests/request-1'],
     [{ kind: 'message_received', role: 'host' }, '/threads/response-1'],
@@ -108,7 +108,7 @@ describe('taps', () => {
     expect([getPathname(), useRoleStore.getState().role]).toEqual([pathname, data.role]);
   });
 
-  test('the tap that launched the app opens its screen once', async () => {
+  it('the tap that launched the app opens its screen once', async () => {
     const subscribeToTaps = jest.fn((listener: (data: unknown) => void) => {
       listener(MESSAGE_PUSH.data);
       return () => {};
@@ -120,7 +120,7 @@ describe('taps', () => {
     expect(subscribeToTaps).toHaveBeenCalledTimes(1);
   });
 
-  test('malformed data opens nothing', async () => {
+  it('malformed data opens nothing', async () => {
     const { tapPush, getPathname } = await renderApp();
 
     await tapPush({ role: 'admin' });
@@ -130,7 +130,7 @@ describe('taps', () => {
 });
 
 describe('while the app is open', () => {
-  test('a push is a toast that opens its screen', async () => {
+  it('a push is a toast that opens its screen', async () => {
     const { receivePush, getPathname } = await renderApp();
     await receivePush();
 
@@ -139,7 +139,7 @@ describe('while the app is open', () => {
     expect(getPathname()).toBe('/threads/response-1');
   });
 
-  test('a push about the open screen shows nothing', async () => {
+  it('a push about the open screen shows nothing', async () => {
     const { receivePush } = await renderApp({}, '/threads/response-1');
 
     await receivePush();
@@ -148,13 +148,13 @@ describe('while the app is open', () => {
   });
 });
 
-test('the app icon counts unread notifications and threads of both roles', async () => {
+it('the app icon counts unread notifications and threads of both roles', async () => {
   const { push } = await renderApp();
 
   expect(push.setBadgeCount).toHaveBeenLastCalledWith(6);
 });
 
-test('sign-out clears the delivered pushes', async () => {
+it('sign-out clears the delivered pushes', async () => {
   const { push } = await renderApp();
 
   await act(endSession);

@@ -22,7 +22,7 @@ async function selectDays(...days: number[]) {
   for (const day of days) await userEvent.press(await screen.findByText(String(day)));
 }
 
-test('a range blocks both of its ends and skips booked nights', async () => {
+it('a range blocks both of its ends and skips booked nights', async () => {
   const { updateCalls } = renderCalendar({ blocked_dates: blockJuneDays('booking', 11) });
 
   await selectDays(10, 12);
@@ -32,7 +32,7 @@ test('a range blocks both of its ends and skips booked nights', async () => {
   expect(updateCalls[0]?.body).toEqual({ dates_to_block: ['2027-06-10', '2027-06-12'] });
 });
 
-test('freeing a range sends only the nights that the host blocked', async () => {
+it('freeing a range sends only the nights that the host blocked', async () => {
   const { updateCalls } = renderCalendar({
     blocked_dates: [...blockJuneDays('host', 10), ...blockJuneDays('feed', 11)],
   });
@@ -44,7 +44,7 @@ test('freeing a range sends only the nights that the host blocked', async () => 
   expect(updateCalls[0]?.body).toEqual({ dates_to_unblock: ['2027-06-10'] });
 });
 
-test('a booked night has no action and says why', async () => {
+it('a booked night has no action and says why', async () => {
   renderCalendar({ blocked_dates: blockJuneDays('booking', 11) });
 
   await selectDays(11);
@@ -53,7 +53,7 @@ test('a booked night has no action and says why', async () => {
   expect(screen.queryByRole('button', { name: /^(Block|Free) / })).toBeNull();
 });
 
-test('a failed save keeps the selection', async () => {
+it('a failed save keeps the selection', async () => {
   renderCalendar();
   mockApi('patch', '/places/:id/blocked-dates', buildErrorResponse(500));
 
@@ -64,7 +64,7 @@ test('a failed save keeps the selection', async () => {
   expect(screen.getByRole('button', { name: 'Block 1 night' })).toBeEnabled();
 });
 
-test('the month lists each run of nights with its source', async () => {
+it('the month lists each run of nights with its source', async () => {
   renderCalendar({
     blocked_dates: [...blockJuneDays('host', 10, 11, 13), ...blockJuneDays('feed', 20, 21, 22)],
   });
@@ -74,7 +74,7 @@ test('the month lists each run of nights with its source', async () => {
   expect(screen.getByText('3 nights · Imported')).toBeOnTheScreen();
 });
 
-test('a listed booking opens its detail', async () => {
+it('a listed booking opens its detail', async () => {
   const { getPathname } = renderCalendar({
     bookings: [
       { id: 'b1', check_in: '2027-06-10', check_out: '2027-06-13', traveller_name: 'Maya' },
@@ -86,7 +86,7 @@ test('a listed booking opens its detail', async () => {
   expect(getPathname()).toBe('/bookings/b1');
 });
 
-test('an imported night that is also booked raises a warning', async () => {
+it('an imported night that is also booked raises a warning', async () => {
   renderCalendar({
     blocked_dates: [...blockJuneDays('booking', 11), ...blockJuneDays('feed', 11)],
   });

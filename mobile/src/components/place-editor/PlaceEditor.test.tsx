@@ -30,7 +30,7 @@ async function renderEditor(fields: Partial<OwnPlace> = {}) {
 }
 
 describe('a new place', () => {
-  test('names each missing required field', async () => {
+  it('names each missing required field', async () => {
     renderScreen(<PlaceEditor />);
 
     await pressButton('Add place');
@@ -40,7 +40,7 @@ describe('a new place', () => {
     expect(screen.getByText('Enter the address that your guest will need.')).toBeOnTheScreen();
   });
 
-  test('is created with its pin, and then My places opens', async () => {
+  it('is created with its pin, and then My places opens', async () => {
     const createCalls = mockApi('post', '/places', buildOwnPlace());
     const { getPathname } = renderScreen(<PlaceEditor />);
     await fillRequiredFields();
@@ -51,7 +51,7 @@ describe('a new place', () => {
     expect(createCalls[0]?.body).toMatchObject({ name: 'Casa das Janelas', max_guests: 2, ...PIN });
   });
 
-  test('keeps its values when the server refuses it', async () => {
+  it('keeps its values when the server refuses it', async () => {
     mockApi('post', '/places', buildErrorResponse(429, { code: 'place_limit' }));
     renderScreen(<PlaceEditor />);
     await fillRequiredFields();
@@ -79,14 +79,14 @@ describe('a new place', () => {
       return { createCalls: [...failedCalls, ...retryCalls], updateCalls };
     }
 
-    test('is sent again with the same idempotency key', async () => {
+    it('is sent again with the same idempotency key', async () => {
       const { createCalls } = await retryWithNewName();
 
       const [firstKey, secondKey] = createCalls.map((call) => call.headers.get('Idempotency-Key'));
       expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
     });
 
-    test('gets the edits made since that save', async () => {
+    it('gets the edits made since that save', async () => {
       const { updateCalls } = await retryWithNewName();
 
       expect(updateCalls[0]?.body).toMatchObject({ name: 'Casa Nova' });
@@ -95,7 +95,7 @@ describe('a new place', () => {
 });
 
 describe('a stored place', () => {
-  test('sends only the edited fields', async () => {
+  it('sends only the edited fields', async () => {
     const { updateCalls } = await renderEditor();
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Wi-Fi' }));
@@ -105,7 +105,7 @@ describe('a stored place', () => {
     expect(updateCalls[0]?.body).toEqual({ amenities: ['wifi'] });
   });
 
-  test('asks before a save that can withdraw offers', async () => {
+  it('asks before a save that can withdraw offers', async () => {
     const { updateCalls } = await renderEditor();
 
     await pressButton('Decrease Guests');
@@ -115,7 +115,7 @@ describe('a stored place', () => {
     expect(updateCalls).toEqual([]);
   });
 
-  test('shows a newer version while nothing is edited', async () => {
+  it('shows a newer version while nothing is edited', async () => {
     await renderEditor();
 
     act(() => cachePlace(buildOwnPlace({ name: 'Renamed elsewhere' })));
@@ -123,7 +123,7 @@ describe('a stored place', () => {
     expect(await screen.findByDisplayValue('Renamed elsewhere')).toBeOnTheScreen();
   });
 
-  test('keeps an edit when a newer version arrives', async () => {
+  it('keeps an edit when a newer version arrives', async () => {
     await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'My edit');
 
@@ -133,7 +133,7 @@ describe('a stored place', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('My edit');
   });
 
-  test('cannot be saved offline', async () => {
+  it('cannot be saved offline', async () => {
     await renderEditor();
     fireEvent.changeText(screen.getByLabelText('Name'), 'My edit');
 
@@ -143,7 +143,7 @@ describe('a stored place', () => {
     expect(screen.getByRole('button', { name: 'Save changes' })).toBeDisabled();
   });
 
-  test('can be neither moved nor deleted during a confirmed booking', async () => {
+  it('can be neither moved nor deleted during a confirmed booking', async () => {
     await renderEditor({ has_confirmed_booking: true });
 
     expect(screen.queryByRole('button', { name: /^Move the pin/ })).toBeNull();
@@ -152,7 +152,7 @@ describe('a stored place', () => {
 });
 
 describe('photos', () => {
-  test('the picker is limited to the free slots', async () => {
+  it('the picker is limited to the free slots', async () => {
     const { adapters } = await renderEditor({ photos: [buildPhoto('a'), buildPhoto('b')] });
 
     await pressButton('Add photos');
@@ -160,7 +160,7 @@ describe('photos', () => {
     expect(adapters.photoPicker.pickPhotos).toHaveBeenCalledWith(10);
   });
 
-  test('a new order keeps a photo that another device added', async () => {
+  it('a new order keeps a photo that another device added', async () => {
     await renderEditor({ photos: [buildPhoto('a'), buildPhoto('b')] });
     mockApi('patch', '/places/:id', buildOwnPlace({ photos: ['a', 'b', 'c'].map(buildPhoto) }));
     const orderCalls = mockApi('put', '/places/:id/photos/order', buildOwnPlace());

@@ -14,7 +14,7 @@ function renderPlaces(places: OwnPlace[], activeCount = places.length) {
   return { listCalls, ...renderScreen(<MyPlacesScreen />, { role: 'host' }) };
 }
 
-test('the empty state opens the editor for a new place', async () => {
+it('the empty state opens the editor for a new place', async () => {
   const { getPathname } = renderPlaces([]);
 
   await pressButton('Add a place');
@@ -22,7 +22,7 @@ test('the empty state opens the editor for a new place', async () => {
   expect(getPathname()).toBe('/places/new');
 });
 
-test('a place opens its editor', async () => {
+it('a place opens its editor', async () => {
   const { getPathname } = renderPlaces([buildOwnPlace()]);
 
   await userEvent.press(await screen.findByText('Apartment · sleeps 4 · Lisbon'));
@@ -30,7 +30,7 @@ test('a place opens its editor', async () => {
   expect(getPathname()).toBe('/places/place-1');
 });
 
-test.each([
+it.each([
   [{ active: true }, 'Active'],
   [{ active: false }, 'Paused'],
   [{ active: false, is_hidden: true }, 'Hidden'],
@@ -40,7 +40,7 @@ test.each([
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
-test('a host with many places searches and filters on the server', async () => {
+it('a host with many places searches and filters on the server', async () => {
   const { listCalls } = renderPlaces([buildOwnPlace()], 359);
 
   await userEvent.paste(await screen.findByLabelText('Search by name or address'), ' loft ');

@@ -30,7 +30,7 @@ afterEach(() => {
   jest.mocked(Math.random).mockRestore();
 });
 
-test('sends the token in the first frame and not in the URL', () => {
+it('sends the token in the first frame and not in the URL', () => {
   connect();
 
   getLatestSocket().accept();
@@ -39,7 +39,7 @@ test('sends the token in the first frame and not in the URL', () => {
   expect(getLatestSocket().sentFrames).toEqual([{ type: 'authenticate', token: 'secret' }]);
 });
 
-test('reports events, but not heartbeats or malformed frames', () => {
+it('reports events, but not heartbeats or malformed frames', () => {
   const { onEvent } = connect();
   getLatestSocket().accept();
 
@@ -50,7 +50,7 @@ test('reports events, but not heartbeats or malformed frames', () => {
   expect(onEvent.mock.calls).toEqual([[{ type: 'request:changed' }]]);
 });
 
-test('doubles the reconnect delay up to 30 seconds', () => {
+it('doubles the reconnect delay up to 30 seconds', () => {
   connect();
 
   const delays = Array.from({ length: 7 }, dropAndMeasureReconnectDelay);
@@ -58,14 +58,14 @@ test('doubles the reconnect delay up to 30 seconds', () => {
   expect(delays).toEqual([1000, 2000, 4000, 8000, 16_000, 30_000, 30_000]);
 });
 
-test('jitter shortens the delay by up to half', () => {
+it('jitter shortens the delay by up to half', () => {
   jest.mocked(Math.random).mockReturnValue(0);
   connect();
 
   expect(dropAndMeasureReconnectDelay()).toBe(500);
 });
 
-test('a heartbeat resets the delay', () => {
+it('a heartbeat resets the delay', () => {
   connect();
   dropAndMeasureReconnectDelay();
   getLatestSocket().accept();
@@ -75,7 +75,7 @@ test('a heartbeat resets the delay', () => {
   expect(dropAndMeasureReconnectDelay()).toBe(1000);
 });
 
-test('replaces a socket that is silent for 45 seconds', () => {
+it('replaces a socket that is silent for 45 seconds', () => {
   const { onDisconnect } = connect();
   getLatestSocket().accept();
 
@@ -85,7 +85,7 @@ test('replaces a socket that is silent for 45 seconds', () => {
   expect(FakeWebSocket.instances.map((socket) => socket.isClosed)).toEqual([true, false]);
 });
 
-test('replaces a socket that is not ready within 15 seconds', () => {
+it('replaces a socket that is not ready within 15 seconds', () => {
   connect();
 
   jest.advanceTimersByTime(16_000);
@@ -93,7 +93,7 @@ test('replaces a socket that is not ready within 15 seconds', () => {
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
 
-test('reports a rejected token', () => {
+it('reports a rejected token', () => {
   const { onTokenRejected } = connect();
 
   getLatestSocket().drop(4401);
@@ -101,7 +101,7 @@ test('reports a rejected token', () => {
   expect(onTokenRejected).toHaveBeenCalledTimes(1);
 });
 
-test('does not reconnect after it is closed', () => {
+it('does not reconnect after it is closed', () => {
   const { close } = connect();
   getLatestSocket().drop();
 
