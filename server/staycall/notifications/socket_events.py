@@ -12,8 +12,9 @@ from asgiref.sync import async_to_sync
 from channels.layers import get_channel_layer
 from django.db import transaction
 
-# Each concurrent send holds one Redis connection.
-MAX_CONCURRENT_SENDS = 16
+# All sockets of a process share one queue, so an unpaced broadcast would delay their chat messages.
+BURST_SIZE = 10
+BURST_PAUSE_SECONDS = 0.02
 
 
 class SocketEventType(StrEnum):
@@ -66,11 +67,7 @@ def close_revoked_sockets(user_id: UUID) -> None:
 async def _send_to_users(user_ids: set[UUID], message: dict[str, Any]) -> None:
     channel_layer = get_channel_layer()
     assert channel_layer is not None, "settings.CHANNEL_LAYERS has no default layer"
-    remaining_ids = iter(user_ids)
-
-    async def send_remaining() -> None:
-        for user_id in remaining_ids:
-            await channel_layer.group_send(get_user_group_name(user_id), message)
-
-    sender_count = min(MAX_CONCURRENT_SENDS, len(user_ids))
-    await asyncio.gather(*(send_remaining() for _ in range(sender_count)))
+    for index, user_id in enumerate(user_ids):
+        if index and index % BURST_SIZE == 0:
+            await asyncio.sleep(BURST_PAUSE_SECONDS)
+        await channel_layer.group_send(get_user_group_name(user_id), message)
