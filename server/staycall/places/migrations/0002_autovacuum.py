@@ -7,7 +7,7 @@ class Migration(migrations.Migration):
     Reach is an index-only scan, which reads the table for each page changed since the last vacuum.
     """
 
-    dependencies = [("places", "0002_calendar_sync")]
+    dependencies = [("places", "0001_initial")]
 
     operations = [
         migrations.RunSQL(
