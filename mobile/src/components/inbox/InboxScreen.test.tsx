@@ -92,7 +92,7 @@ it('leaves the selection on Android Back', async () => {
   renderInbox([buildInboxRequest()]);
   await pressButton('Select');
 
-  act(() => void addListener.mock.lastCall?.[1]());
+  act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
   platform.restore();
 
   expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
