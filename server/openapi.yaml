@@ -2821,6 +2821,7 @@ components:
           type: boolean
         is_current_password_required:
           type: boolean
+          readOnly: true
         created_at:
           type: string
           format: date-time
