@@ -10,6 +10,7 @@ from staycall.accounts.models import User
 from staycall.stay_requests.models import (
     OFFER_STATES,
     PlaceResponse,
+    RequestState,
     ResponseState,
     StayRequest,
 )
@@ -165,5 +166,6 @@ def _filter_open_requests(host: User, responses: QuerySet[PlaceResponse]) -> Que
     return StayRequest.objects.filter(
         Exists(responses.filter(request=OuterRef("id"))),
         inbox_entries__host=host,
+        state=RequestState.OPEN,
         expires_at__gt=timezone.now(),
     )
