@@ -3,7 +3,8 @@ from datetime import time
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.functions import RandomUUID
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
+from django.db.models.functions import Floor
 from django.utils import timezone
 from django.utils.functional import cached_property
 
@@ -13,6 +14,9 @@ from staycall.core.models import PositionedModel, RatedModel, UuidModel
 
 # Stays and calendars end at most this many days ahead.
 CALENDAR_HORIZON_DAYS = 365
+
+# The reach index orders places by longitude within bands of latitude, each 1.7 km high.
+LATITUDE_BANDS_PER_DEGREE = 64
 MAX_PLACE_NAME_LENGTH = 60
 
 
@@ -54,6 +58,11 @@ class Place(PositionedModel, RatedModel):
     name = models.CharField(max_length=MAX_PLACE_NAME_LENGTH)
     description = models.TextField(blank=True)
     place_type = models.TextField(choices=PlaceType, default=PlaceType.APARTMENT)
+    latitude_band = models.GeneratedField(
+        expression=Floor(F("lat") * LATITUDE_BANDS_PER_DEGREE),
+        output_field=models.SmallIntegerField(),
+        db_persist=True,
+    )
     approximate_lat = models.FloatField()
     approximate_lng = models.FloatField()
     address = models.TextField(blank=True)
@@ -78,8 +87,16 @@ class Place(PositionedModel, RatedModel):
         indexes = (
             models.Index(
                 name="place_reach",
-                fields=["unit_z", "unit_x", "unit_y"],
-                include=["max_guests", "host", "id", "blocked_date_ranges"],
+                fields=["latitude_band", "lng"],
+                include=[
+                    "unit_x",
+                    "unit_y",
+                    "unit_z",
+                    "max_guests",
+                    "host",
+                    "id",
+                    "blocked_date_ranges",
+                ],
                 condition=Q(active=True),
             ),
             models.Index(name="place_by_host", fields=["host", "created_at", "id"]),

@@ -12,7 +12,7 @@ from django.db.models.lookups import GreaterThanOrEqual
 
 from staycall.core.database import DateRange
 from staycall.geo.distance import EARTH_RADIUS_KM, calculate_unit_vector
-from staycall.places.models import Place
+from staycall.places.models import LATITUDE_BANDS_PER_DEGREE, Place
 from staycall.stay_requests.models import MAX_RADIUS_KM, StayRequest
 
 # One millimetre, so that rounding cannot exclude a place exactly on the circle.
@@ -41,7 +41,7 @@ def filter_matching_places(criteria: ReachCriteria) -> QuerySet[Place]:
     center = calculate_unit_vector(criteria.lat, criteria.lng)
     has_dates = criteria.check_in is not None
     return Place.objects.filter(
-        _build_bounding_box(center, criteria.radius_km),
+        _build_reach_index_range(criteria),
         _build_match_condition(
             center=center,
             radius_km=criteria.radius_km,
@@ -94,8 +94,26 @@ def _build_distance_condition(center: Any, radius_km: Any) -> Q:
     return Q(GreaterThanOrEqual(_build_dot_product(center), Cos(_to_angle(radius_km))))
 
 
+def _build_reach_index_range(criteria: ReachCriteria) -> Q:
+    """Return the part of the reach index that holds the circle.
+
+    A circle over a pole or the antimeridian takes all longitudes of its bands.
+    """
+    angle = _to_angle(criteria.radius_km)
+    lat, lng, lat_span = criteria.lat, criteria.lng, math.degrees(angle)
+    first_band = math.floor((lat - lat_span) * LATITUDE_BANDS_PER_DEGREE)
+    last_band = math.floor((lat + lat_span) * LATITUDE_BANDS_PER_DEGREE)
+    bands = Q(latitude_band__in=list(range(first_band, last_band + 1)))
+
+    lng_span_sine = math.sin(angle) / math.cos(math.radians(lat))
+    lng_span = math.degrees(math.asin(lng_span_sine)) if lng_span_sine < 1 else 180
+    if abs(lng) + lng_span >= 180:
+        return bands
+    return bands & Q(lng__range=(lng - lng_span, lng + lng_span))
+
+
 def _build_bounding_box(center: tuple[float, float, float], radius_km: int) -> Q:
-    """Return the range of the reach index that holds the circle. No chord exceeds its arc."""
+    """Return ranges around the circle that an index can serve. No chord exceeds its arc."""
     angle = _to_angle(radius_km)
     x, y, z = center
     return Q(

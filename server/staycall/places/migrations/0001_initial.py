@@ -100,6 +100,18 @@ class Migration(migrations.Migration):
                         default="apartment",
                     ),
                 ),
+                (
+                    "latitude_band",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.db.models.functions.math.Floor(
+                            django.db.models.expressions.CombinedExpression(
+                                models.F("lat"), "*", models.Value(64)
+                            )
+                        ),
+                        output_field=models.SmallIntegerField(),
+                    ),
+                ),
                 ("approximate_lat", models.FloatField()),
                 ("approximate_lng", models.FloatField()),
                 ("address", models.TextField(blank=True)),
@@ -299,8 +311,16 @@ class Migration(migrations.Migration):
             model_name="place",
             index=models.Index(
                 condition=models.Q(("active", True)),
-                fields=["unit_z", "unit_x", "unit_y"],
-                include=("max_guests", "host", "id", "blocked_date_ranges"),
+                fields=["latitude_band", "lng"],
+                include=(
+                    "unit_x",
+                    "unit_y",
+                    "unit_z",
+                    "max_guests",
+                    "host",
+                    "id",
+                    "blocked_date_ranges",
+                ),
                 name="place_reach",
             ),
         ),
