@@ -73,7 +73,7 @@ export function BookingList({ role, emptyAction }: BookingListProps) {
         onRefresh={() => Promise.all([query.refetch(), promptQuery.refetch()])}
         header={promptedBookings.length > 0 && <ReviewPrompts bookings={promptedBookings} />}
         skeleton={
-          <SkeletonList count={4}>
+          <SkeletonList count={hasPictureCards ? 2 : 4}>
             {hasPictureCards ? <PictureCardSkeleton /> : <RowSkeleton />}
           </SkeletonList>
         }
