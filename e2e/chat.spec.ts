@@ -24,6 +24,16 @@ async function scrollToOldestLoaded(page: Page): Promise<void> {
   await page.mouse.wheel(0, -100_000);
 }
 
+/** Scrolls to the top in the first frame in which a touch would reach the message list. */
+async function scrollUpOnceShown(page: Page): Promise<void> {
+  await page.waitForFunction(() => {
+    const list = document.elementFromPoint(195, 400)?.closest('[data-testid="message-list"]');
+    if (!list?.scrollTop) return false;
+    list.scrollTop = 0;
+    return true;
+  });
+}
+
 test('acceptance check 12: a phone number is masked before booking', async ({ build, openApp }) => {
   const { traveller, responseId } = await build.createOfferedStay();
   const page = await openApp(traveller, `/threads/${responseId}`);
@@ -177,6 +187,15 @@ test.describe('a thread of 5,000 messages', () => {
 
     await scrollToOldestLoaded(page);
     await olderPage;
+
+    await expect(page.getByText('Message 4950', { exact: true })).toBeAttached();
+    await expect(page.getByText('Message 4952', { exact: true })).toBeInViewport();
+  });
+
+  test('keeps a scroll that starts as soon as the messages appear', async () => {
+    await page.reload({ waitUntil: 'commit' });
+
+    await scrollUpOnceShown(page);
 
     await expect(page.getByText('Message 4950', { exact: true })).toBeAttached();
     await expect(page.getByText('Message 4952', { exact: true })).toBeInViewport();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type NativeScrollEvent, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { type Message, useLoadOlderMessages } from '@/services/messages';
 import type { Thread } from '@/services/threads';
 import { shadows, spacing } from '@/theme';
@@ -16,6 +17,10 @@ import { OutgoingRow } from './OutgoingRow';
 
 // Within this fraction of its height from the end, the list follows new messages.
 const FOLLOW_THRESHOLD = 0.3;
+
+// For this long after it loads, FlashList repeats its initial scroll, which would undo the user's.
+// The list stays off screen meanwhile.
+const INITIAL_SCROLL_DURATION_MS = 100;
 
 const CHAT_SCROLL_BEHAVIOR = {
   startRenderingFromBottom: true,
@@ -39,6 +44,8 @@ export function MessageList({ thread, rows, maskingNote, onOpenActions }: Messag
   const { t } = useTranslation('chat');
   const listRef = useRef<FlashListRef<RowData>>(null);
   const [isAtEnd, setIsAtEnd] = useState(true);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const isPositioned = useDebouncedValue(isLoaded, INITIAL_SCROLL_DURATION_MS);
   const olderMessages = useLoadOlderMessages(thread.response.id);
   const firstSequence = rows[0]?.type === 'message' ? rows[0].message.sequence : 1;
   const lastOutgoingKey = rows.findLast((row) => row.type === 'outgoing')?.key;
@@ -52,9 +59,11 @@ export function MessageList({ thread, rows, maskingNote, onOpenActions }: Messag
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1 overflow-hidden">
       <FlashList
         ref={listRef}
+        style={{ left: isPositioned ? 0 : '-100%' }}
+        onLoad={() => setIsLoaded(true)}
         testID="message-list"
         data={rows}
         keyExtractor={(row) => row.key}
