@@ -8,7 +8,7 @@ REST_FRAMEWORK = {
     ],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["staycall.core.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["staycall.core.renderers.OrjsonRenderer"],
     "DEFAULT_PAGINATION_CLASS": "staycall.core.pagination.KeysetPagination",
     "DEFAULT_SCHEMA_CLASS": "staycall.core.schema.ErrorAwareSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
