@@ -700,6 +700,37 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorResponse'
+  /inbox/{request_id}/pending-responses:
+    get:
+      operationId: list_pending_responses
+      description: List all of the caller's responses to a request that wait for an
+        answer, by name.
+      parameters:
+      - in: path
+        name: request_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - inbox
+      security:
+      - knoxApiToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PendingResponse'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorResponse'
   /inbox/{request_id}/responses:
     get:
       operationId: list_host_responses
@@ -3029,7 +3060,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/InboxResponse'
-          description: The first 10, those with messages first.
+          description: The first 6, those with messages first.
       required:
       - offer_count
       - pending_count
@@ -3979,6 +4010,22 @@ components:
           type: string
           minLength: 1
           description: ISO 3166-1 alpha-2.
+    PendingResponse:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        place_name:
+          type: string
+        last_counter_minor:
+          type: integer
+          nullable: true
+          description: The place's latest counter in the request's currency.
+      required:
+      - id
+      - last_counter_minor
+      - place_name
     Photo:
       type: object
       properties:
@@ -4696,7 +4743,6 @@ components:
           type: string
           format: uuid
           nullable: true
-          readOnly: true
       required:
       - allowed_actions
       - booking_id

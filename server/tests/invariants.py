@@ -7,7 +7,13 @@ from django.utils import timezone
 from staycall.bookings.models import Booking
 from staycall.places.models import BlockedDate, Place
 from staycall.places.services import list_nights
-from staycall.stay_requests.models import OPEN_RESPONSE_STATES, PlaceResponse, StayRequest
+from staycall.stay_requests.models import (
+    OPEN_RESPONSE_STATES,
+    InboxEntry,
+    PlaceResponse,
+    StayRequest,
+)
+from staycall.stay_requests.selectors.summaries import summarize_responses
 
 
 def assert_invariants():
@@ -15,6 +21,7 @@ def assert_invariants():
     _assert_ranges_equal_blocked_dates()
     _assert_open_responses_are_bookable()
     _assert_requests_agree_with_responses()
+    _assert_inbox_entries_summarize_responses()
 
 
 def _assert_bookings_own_their_nights():
@@ -61,3 +68,10 @@ def _assert_requests_agree_with_responses():
         assert len(responses) == request.reach_count
         assert len(booked_ids) == (1 if request.state == "booked" else 0)
         assert booked_ids <= booked_response_ids
+
+
+def _assert_inbox_entries_summarize_responses():
+    for entry in InboxEntry.objects.all():
+        responses = PlaceResponse.objects.filter(host=entry.host_id, request=entry.request_id)
+        [summary] = summarize_responses(responses)
+        assert {name: getattr(entry, name) for name in summary} == summary

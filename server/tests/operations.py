@@ -7,12 +7,18 @@ from django.utils import timezone
 from staycall.accounts.tests.factories import UserFactory
 from staycall.bookings.models import Booking
 from staycall.bookings.services import cancel_booking, create_booking
+from staycall.messaging.services import send_message
 from staycall.place_management.services.blocked_dates import update_blocked_dates
 from staycall.place_management.services.places import update_place
 from staycall.places.models import BlockedDate, Place
 from staycall.places.tests.factories import PlaceFactory
 from staycall.stay_requests.models import OFFER_STATES, PlaceResponse, StayRequest
-from staycall.stay_requests.services.answers import Answer, answer_responses, decline_offer
+from staycall.stay_requests.services.answers import (
+    Answer,
+    answer_responses,
+    decline_offer,
+    pass_requests,
+)
 from staycall.stay_requests.services.closing import cancel_request
 from staycall.stay_requests.tests.factories import send_request
 
@@ -46,6 +52,21 @@ def answer(choose):
             for sibling in pending.filter(request=response.request, host=response.host)
         ]
         answer_responses(host=response.host, answers=answers)
+
+
+def answer_one(choose):
+    if response := _choose_row(choose, PlaceResponse.objects.filter(state="pending")):
+        answer_responses(host=response.host, answers=[Answer(response.id, "accept")])
+
+
+def pass_all(choose):
+    if response := _choose_row(choose, PlaceResponse.objects.filter(state="pending")):
+        pass_requests(host=response.host, request_ids=[response.request_id])
+
+
+def ask_question(choose):
+    if response := _choose_row(choose, PlaceResponse.objects.filter(has_thread=False)):
+        send_message(sender=response.host, response_id=response.id, body="When do you arrive?")
 
 
 def book(choose):
@@ -94,6 +115,9 @@ OPERATIONS = [
     *[send] * 3,
     *[answer] * 5,
     *[book] * 3,
+    answer_one,
+    pass_all,
+    ask_question,
     decline,
     cancel_open_request,
     cancel_confirmed_booking,

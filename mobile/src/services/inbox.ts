@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { hasErrorStatus } from './api-error';
 import { api, unwrap } from './client';
-import { cursorPaging, flattenPages } from './pagination';
+import { cursorPaging } from './pagination';
 import { invalidateResources } from './query-client';
 import { queryKeys } from './query-keys';
 import type { Schemas } from './types';
@@ -10,6 +10,7 @@ import type { Schemas } from './types';
 export type InboxRequest = Schemas['InboxRequest'];
 export type InboxResponse = Schemas['InboxResponse'];
 export type HostResponse = Schemas['HostResponse'];
+export type PendingResponse = Schemas['PendingResponse'];
 export type Answer = Schemas['AnswerInputRequest'];
 export type AnswerAction = Answer['action'];
 export type InboxStatus = 'new' | 'answered';
@@ -65,13 +66,18 @@ export function useHostResponses(requestId: string) {
   });
 }
 
-/** Loads the pages of `query` that are missing, and returns the responses of all of them. */
-export async function fetchAllResponses(query: HostResponsesQuery): Promise<HostResponse[]> {
-  let result = query;
-  while (result.hasNextPage) {
-    result = await query.fetchNextPage({ cancelRefetch: false, throwOnError: true });
-  }
-  return flattenPages(result.data);
+/** All the responses that wait for an answer, so that one can be chosen before its page loads. */
+export function usePendingResponses(requestId: string) {
+  return useQuery({
+    queryKey: [...queryKeys.inbox, 'pending-responses', requestId],
+    queryFn: ({ signal }) =>
+      unwrap(
+        api.GET('/inbox/{request_id}/pending-responses', {
+          params: { path: { request_id: requestId } },
+          signal,
+        }),
+      ),
+  });
 }
 
 /**

@@ -18,10 +18,9 @@ from staycall.bookings.serializers import (
     ReviewPromptQuerySerializer,
 )
 from staycall.bookings.services import cancel_booking, create_booking
-from staycall.core.database import select_related_fields
+from staycall.core.database import load_by_id, select_related_fields
 from staycall.core.serializers import validate_input
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
-from staycall.places.selectors import load_cover_photos
 from staycall.reviews.models import Review
 from staycall.reviews.selectors import filter_awaiting_review, is_open_for_reviews
 
@@ -42,15 +41,16 @@ def _render_booking(
 
 class BookingPageView(AuthenticatedView):
     def render_bookings(self, bookings: QuerySet[Booking]) -> Response:
-        page = self.get_page(
-            select_related_fields(
-                bookings,
-                place=[*PLACE_REFERENCE_FIELDS, "city_name"],
-                request=["adults", "children"],
-                traveller=PUBLIC_USER_FIELDS,
-            )
+        # In one query, PostgreSQL would join all of the account's bookings before the sort.
+        page_ids = [booking.id for booking in self.get_page(bookings.only("check_in"))]
+        details = select_related_fields(
+            Booking.objects.all(),
+            place=[*PLACE_REFERENCE_FIELDS, "city_name"],
+            request=["adults", "children"],
+            traveller=PUBLIC_USER_FIELDS,
         )
-        load_cover_photos([booking.place for booking in page])
+        bookings_by_id = load_by_id(details, page_ids)
+        page = [bookings_by_id[booking_id] for booking_id in page_ids]
         prefetch_related_objects(list(filter(is_open_for_reviews, page)), "reviews")
         return self.render_page(page, BookingSummarySerializer)
 

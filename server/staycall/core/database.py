@@ -1,7 +1,9 @@
 """PostgreSQL features that Django's ORM lacks."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from operator import attrgetter
 from typing import Any, TypeVar
+from uuid import UUID
 
 from django.contrib.postgres.fields import DateRangeField
 from django.contrib.postgres.lookups import Overlap
@@ -42,6 +44,32 @@ class DateRangeUnion(Aggregate):
 
 
 EMPTY_DATE_RANGES = Value("{}", output_field=DateMultiRangeField())
+
+
+@models.UUIDField.register_lookup
+class InArray(models.Lookup[Any]):
+    """`id__any=ids` is `id__in=ids` with one array parameter, which is faster to compile."""
+
+    lookup_name = "any"
+    prepare_rhs = False
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
+        column, parameters = self.process_lhs(compiler, connection)
+        return f"{column} = ANY(%s::uuid[])", [*parameters, self.rhs]
+
+
+def load_by_id(queryset: QuerySet[ModelT], ids: Iterable[UUID]) -> dict[UUID, ModelT]:
+    """Like `in_bulk`, through the `any` lookup."""
+    id_list = list(ids)
+    return {row.pk: row for row in queryset.filter(id__any=id_list)} if id_list else {}
+
+
+def load_related(rows: Sequence[models.Model], relation: str, queryset: QuerySet[Any]) -> None:
+    """Set the foreign key `relation` of `rows` from `queryset`, faster than a `Prefetch` does."""
+    get_related_id = attrgetter(f"{relation}_id")
+    related_rows = load_by_id(queryset, set(map(get_related_id, rows)))
+    for row in rows:
+        setattr(row, relation, related_rows[get_related_id(row)])
 
 
 def select_related_fields(

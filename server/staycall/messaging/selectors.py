@@ -56,27 +56,24 @@ def list_threaded_ids(responses: Collection[PlaceResponse]) -> list[UUID]:
 
 
 def get_unread_counts(user: User, response_ids: Collection[UUID]) -> dict[UUID, int]:
-    """Map each of `response_ids` that has messages unread by `user` to their number."""
+    """Map each of the user's `response_ids` that has unread messages to their number."""
     if not response_ids:
         return {}
-    threads = _filter_unread_threads(user).filter(response_id__in=response_ids)
     return {
-        thread.response_id: thread.count_unread(
-            Role.HOST if thread.host_id == user.id else Role.TRAVELLER
+        thread.response_id: count
+        for thread in Thread.objects.filter(response_id__in=response_ids)
+        if (
+            count := thread.count_unread(Role.HOST if thread.host_id == user.id else Role.TRAVELLER)
         )
-        for thread in threads
     }
 
 
 def count_unread_threads(user: User) -> dict[Role, int]:
     """Return the number of threads with messages unread by `user`, for each role."""
-    counts = _filter_unread_threads(user).aggregate(
+    unread_threads = Thread.objects.filter(
+        Q(UNREAD_BY_TRAVELLER, traveller=user) | Q(UNREAD_BY_HOST, host=user)
+    )
+    counts = unread_threads.aggregate(
         as_traveller=Count("id", filter=Q(traveller=user)), as_host=Count("id", filter=Q(host=user))
     )
     return {Role.TRAVELLER: counts["as_traveller"], Role.HOST: counts["as_host"]}
-
-
-def _filter_unread_threads(user: User) -> QuerySet[Thread]:
-    return Thread.objects.filter(
-        Q(UNREAD_BY_TRAVELLER, traveller=user) | Q(UNREAD_BY_HOST, host=user)
-    )

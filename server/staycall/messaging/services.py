@@ -21,6 +21,8 @@ from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
 from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors.responses import filter_accessible_responses
+from staycall.stay_requests.services.inbox_entries import refresh_inbox_entries
+from staycall.stay_requests.services.sort_keys import SORT_KEYS
 
 
 @transaction.atomic
@@ -62,8 +64,8 @@ def send_message(
 
 
 def _create_thread(response: PlaceResponse) -> Thread:
-    response.has_thread = True
-    response.save(update_fields=["has_thread"])
+    PlaceResponse.objects.filter(id=response.id).update(has_thread=True, **SORT_KEYS)
+    refresh_inbox_entries(response_ids=[response.id])
     return Thread.objects.create(
         response=response, traveller_id=response.request.traveller_id, host_id=response.host_id
     )

@@ -24,7 +24,6 @@ from staycall.messaging.serializers import (
     ThreadSummarySerializer,
 )
 from staycall.messaging.services import mark_thread_read, send_message
-from staycall.places.selectors import load_cover_photos
 
 MESSAGE_LIMIT = RateLimit(
     code="message_limit",
@@ -44,7 +43,6 @@ class ThreadListView(AuthenticatedView):
         """Your threads in one role, the latest message first."""
         role = Role(validate_input(ThreadQuerySerializer, request.query_params)["role"])
         page = self.get_page(list_threads(request.user, role))
-        load_cover_photos([thread.response.place for thread in page])
         return self.render_page(page, ThreadSummarySerializer, role=role)
 
 

@@ -1,4 +1,5 @@
 from datetime import time
+from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
 from django.contrib.postgres.functions import RandomUUID
@@ -6,7 +7,6 @@ from django.db import models
 from django.db.models import F, Q
 from django.db.models.functions import Floor
 from django.utils import timezone
-from django.utils.functional import cached_property
 
 from staycall.accounts.models import User
 from staycall.core.database import EMPTY_DATE_RANGES, DateMultiRangeField
@@ -77,6 +77,8 @@ class Place(PositionedModel, RatedModel):
     active = models.BooleanField(default=True)
     # The upcoming BlockedDate rows, copied here so that reach is an index-only scan.
     blocked_date_ranges = DateMultiRangeField(db_default=EMPTY_DATE_RANGES, editable=False)
+    # The first visible PlacePhoto, copied here so that a list of places reads no photo.
+    cover_photo_id = models.UUIDField(null=True, editable=False)
     calendar_export_token = models.UUIDField(db_default=RandomUUID(), editable=False)
     idempotency_key = models.TextField(null=True, blank=True)  # noqa: DJ001
     created_at = models.DateTimeField(default=timezone.now)
@@ -116,14 +118,9 @@ class Place(PositionedModel, RatedModel):
     def __str__(self) -> str:
         return self.name
 
-    @cached_property
-    def visible_photos(self) -> list["PlacePhoto"]:
-        return list(self.photos.filter(hidden_at=None))
-
-    @cached_property
-    def cover_photo(self) -> "PlacePhoto | None":
-        """The first visible photo. For a list of places, call `load_cover_photos` beforehand."""
-        return next(iter(self.visible_photos), None)
+    @property
+    def visible_photo_ids(self) -> list[UUID]:
+        return list(self.photos.filter(hidden_at=None).values_list("id", flat=True))
 
 
 class PlacePhoto(UuidModel):

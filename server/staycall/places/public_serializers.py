@@ -2,6 +2,7 @@
 
 from functools import cached_property
 from typing import Any
+from uuid import UUID
 
 from django.conf import settings
 from rest_framework import serializers
@@ -10,7 +11,7 @@ from staycall.core.row_serializer import RowSerializer
 from staycall.places.models import Amenity, PlaceType
 
 # The columns that PlaceReferenceSerializer and PlaceSummarySerializer read. A list loads no others.
-PLACE_REFERENCE_FIELDS = ("name", "place_type")
+PLACE_REFERENCE_FIELDS = ("name", "place_type", "cover_photo_id")
 PLACE_SUMMARY_FIELDS = (
     *PLACE_REFERENCE_FIELDS,
     "city_name",
@@ -22,21 +23,23 @@ PLACE_SUMMARY_FIELDS = (
 )
 
 
-class MediaUrlField(serializers.FileField):
-    """Builds the URL prefix once for a page. FileField parses and joins two URLs for every file."""
+class PhotoSerializer(serializers.Serializer[Any]):
+    id = serializers.UUIDField()
+    thumbnail_url = serializers.URLField()
+    large_url = serializers.URLField()
 
     @cached_property
-    def url_prefix(self) -> str:
-        return str(self.context["request"].build_absolute_uri(settings.MEDIA_URL))
+    def directory_url(self) -> str:
+        return str(self.context["request"].build_absolute_uri(f"{settings.MEDIA_URL}photos"))
 
-    def to_representation(self, value: Any) -> str:
-        return f"{self.url_prefix}{value.name}"
-
-
-class PhotoSerializer(RowSerializer):
-    id = serializers.UUIDField()
-    thumbnail_url = MediaUrlField(source="thumbnail")
-    large_url = MediaUrlField(source="large")
+    def to_representation(self, instance: UUID) -> dict[str, Any]:
+        """Return the addresses at which `serve_photo` serves the photo whose id is `instance`."""
+        url_prefix = f"{self.directory_url}/{instance}"
+        return {
+            "id": instance,
+            "thumbnail_url": f"{url_prefix}-thumbnail.jpg",
+            "large_url": f"{url_prefix}-large.jpg",
+        }
 
 
 class PlaceReferenceSerializer(RowSerializer):
@@ -45,7 +48,7 @@ class PlaceReferenceSerializer(RowSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
     place_type = serializers.ChoiceField(PlaceType.choices)
-    cover_photo = PhotoSerializer(allow_null=True)
+    cover_photo = PhotoSerializer(source="cover_photo_id", allow_null=True)
 
 
 class PlaceSummarySerializer(PlaceReferenceSerializer):
@@ -64,4 +67,4 @@ class PlaceDetailSerializer(PlaceSummarySerializer):
     amenities = serializers.ListField(child=serializers.ChoiceField(Amenity.choices))
     check_in_time = serializers.TimeField()
     check_out_time = serializers.TimeField()
-    photos = PhotoSerializer(source="visible_photos", many=True)
+    photos = PhotoSerializer(source="visible_photo_ids", many=True)

@@ -1,5 +1,6 @@
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from datetime import date, timedelta
+from uuid import UUID
 
 from django.contrib.postgres.fields import DateRangeField
 from django.db.models import F, Func, OuterRef, QuerySet, Subquery, Value
@@ -7,7 +8,7 @@ from django.db.models.functions import Coalesce
 from django.utils import timezone
 
 from staycall.core.database import EMPTY_DATE_RANGES, DateRangeUnion
-from staycall.places.models import BlockedDate, Place
+from staycall.places.models import BlockedDate, Place, PlacePhoto
 
 
 def list_nights(check_in: date, check_out: date) -> list[date]:
@@ -43,3 +44,9 @@ def refresh_blocked_date_ranges(places: QuerySet[Place]) -> None:
         .values("ranges")
     )
     places.update(blocked_date_ranges=Coalesce(Subquery(ranges), EMPTY_DATE_RANGES))
+
+
+def refresh_cover_photos(*, place_ids: Collection[UUID]) -> None:
+    """Recompute `cover_photo_id` from PlacePhoto. The caller holds the locks on the places."""
+    photos = PlacePhoto.objects.filter(place=OuterRef("id"), hidden_at=None)
+    Place.objects.filter(id__in=place_ids).update(cover_photo_id=Subquery(photos.values("id")[:1]))

@@ -1,3 +1,6 @@
+from uuid import UUID
+
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
@@ -5,7 +8,7 @@ from django.utils import timezone
 from staycall.accounts.models import Role, User
 from staycall.core.database import UuidV7
 from staycall.core.models import PositionedModel
-from staycall.places.models import Place
+from staycall.places.models import Place, PlaceType
 
 MIN_RADIUS_KM = 1
 MAX_RADIUS_KM = 50
@@ -103,6 +106,12 @@ class CloseReason(models.TextChoices):
     PLACE_UNAVAILABLE = "place_unavailable"
 
 
+def resolve_response_state(stored_state: str, request: StayRequest) -> str:
+    """Return `stored_state`, with an expiry that the periodic task has not stored yet."""
+    has_expired = stored_state in OPEN_RESPONSE_STATES and request.expires_at <= timezone.now()
+    return ResponseState.DECLINED if has_expired else stored_state
+
+
 class PlaceResponse(models.Model):
     """One matched place's answer to one request; `Response` in the API.
 
@@ -125,6 +134,12 @@ class PlaceResponse(models.Model):
     close_reason = models.TextField(choices=CloseReason, null=True, blank=True)  # noqa: DJ001
     has_thread = models.BooleanField(db_default=False)
     responded_at = models.DateTimeField(null=True, blank=True)
+    # The sort keys, which are null until the response is visible to the traveller. They follow the
+    # place while the response is open, and then keep their values.
+    place_type = models.TextField(choices=PlaceType, null=True, editable=False)  # noqa: DJ001
+    distance_cosine = models.FloatField(null=True, editable=False)
+    rating_avg = models.FloatField(null=True, editable=False)
+    rating_count = models.PositiveIntegerField(null=True, editable=False)
 
     class Meta:
         indexes = (
@@ -139,11 +154,6 @@ class PlaceResponse(models.Model):
                 condition=VISIBLE_TO_TRAVELLER,
             ),
             models.Index(
-                name="response_pending_by_request",
-                fields=["request", "host"],
-                condition=Q(state=ResponseState.PENDING),
-            ),
-            models.Index(
                 name="response_counter_by_place",
                 fields=["place", "-responded_at"],
                 condition=Q(counter_minor__isnull=False),
@@ -154,26 +164,23 @@ class PlaceResponse(models.Model):
             models.UniqueConstraint(
                 name="response_unique_per_place", fields=["request", "host", "place"]
             ),
+            models.CheckConstraint(
+                name="response_has_sort_keys_when_visible",
+                condition=~VISIBLE_TO_TRAVELLER | Q(place_type__isnull=False),
+            ),
         )
 
     def __str__(self) -> str:
         return f"{self.id} ({self.state})"
 
     @property
-    def _has_unstored_expiry(self) -> bool:
-        return (
-            self.state in OPEN_RESPONSE_STATES
-            and self.request.current_state == RequestState.EXPIRED
-        )
-
-    @property
-    def current_state(self) -> ResponseState:
-        """`state`, with an expiry that the periodic task has not stored yet."""
-        return ResponseState.DECLINED if self._has_unstored_expiry else ResponseState(self.state)
+    def current_state(self) -> str:
+        return resolve_response_state(self.state, self.request)
 
     @property
     def current_close_reason(self) -> str | None:
-        return CloseReason.REQUEST_EXPIRED if self._has_unstored_expiry else self.close_reason
+        is_stored = self.current_state == self.state
+        return self.close_reason if is_stored else CloseReason.REQUEST_EXPIRED
 
     @property
     def nightly_minor(self) -> int:
@@ -183,15 +190,23 @@ class PlaceResponse(models.Model):
     def total_minor(self) -> int:
         return self.nightly_minor * self.request.night_count
 
+    @property
+    def booking_id(self) -> UUID | None:
+        return self.booking.id if self.state == ResponseState.BOOKED else None
+
     def get_role(self, user: User) -> Role:
         """Return the side of `user`, who is this response's host or traveller."""
         return Role.HOST if user.id == self.host_id else Role.TRAVELLER
 
 
+# The fields of StayRequest by which the inbox filters and sorts. None of them ever changes.
+COPIED_REQUEST_FIELDS = ("created_at", "expires_at", "check_in", "budget_minor", "currency")
+
+
 class InboxEntry(models.Model):
     """An open request that reached a host, so that the inbox reads one row however many places did.
 
-    The fan-out inserts it, and closing the request deletes it.
+    The fan-out inserts it, `refresh_inbox_entries` updates it, and closing the request deletes it.
     """
 
     pk = models.CompositePrimaryKey("host_id", "request_id")
@@ -201,6 +216,19 @@ class InboxEntry(models.Model):
     request = models.ForeignKey(
         StayRequest, models.DO_NOTHING, related_name="inbox_entries", db_constraint=False
     )
+    # The COPIED_REQUEST_FIELDS.
+    created_at = models.DateTimeField()
+    expires_at = models.DateTimeField()
+    check_in = models.DateField()
+    budget_minor = models.PositiveBigIntegerField()
+    currency = models.CharField(max_length=3)
+    # The result of `summarize_responses`.
+    place_count = models.PositiveIntegerField(db_default=0)
+    pending_count = models.PositiveIntegerField(db_default=0)
+    offer_count = models.PositiveIntegerField(db_default=0)
+    response_ids = ArrayField(models.UUIDField(), db_default=[])
+    new_response_ids = ArrayField(models.UUIDField(), db_default=[])
+    answered_response_ids = ArrayField(models.UUIDField(), db_default=[])
 
     def __str__(self) -> str:
         return f"{self.request_id} for {self.host_id}"

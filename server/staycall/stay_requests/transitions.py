@@ -1,6 +1,7 @@
 """The moves that a user can make on a response."""
 
 from dataclasses import dataclass
+from functools import cache
 
 from django.db import models
 
@@ -46,13 +47,13 @@ class PlaceUnavailableError(ConflictError):
         super().__init__("This place is no longer available", code="place_unavailable")
 
 
-def list_allowed_actions(response: PlaceResponse, role: Role) -> list[ResponseAction]:
-    state = response.current_state
-    return [
+@cache
+def list_allowed_actions(state: str, role: Role) -> tuple[ResponseAction, ...]:
+    return tuple(
         action
         for action, transition in TRANSITIONS.items()
         if transition.role == role and state in transition.sources
-    ]
+    )
 
 
 def require_open_request(request: StayRequest) -> None:

@@ -20,4 +20,5 @@ urlpatterns = [
     path("inbox/pass", inbox.PassBatchView.as_view()),
     path("inbox/<uuid:request_id>", inbox.InboxRequestView.as_view()),
     path("inbox/<uuid:request_id>/responses", inbox.HostResponseListView.as_view()),
+    path("inbox/<uuid:request_id>/pending-responses", inbox.PendingResponseListView.as_view()),
 ]

@@ -104,6 +104,7 @@ def _build_request_calls(marketplace):
         "list_inbox": Call("host"),
         "get_inbox_request": Call("host", {"request_id": request_id}),
         "list_host_responses": Call("host", {"request_id": request_id}),
+        "list_pending_responses": Call("host", {"request_id": request_id}),
         "list_guest_reviews": Call("host", {"request_id": request_id}),
         "answer_responses": Call("host", body={"answers": [answer]}),
         "pass_requests": Call("host", body={"request_ids": [str(request_id)]}),

@@ -75,6 +75,7 @@ EXPECTED_STATUSES = {
     "list_inbox_places":               (401, 200, 200, 200, 200, 401),
     "get_inbox_request":               (401, 404, 404, 200, 200, 401),
     "list_host_responses":             (401, 404, 404, 200, 200, 401),
+    "list_pending_responses":          (401, 404, 404, 200, 200, 401),
     "list_guest_reviews":              (401, 404, 404, 200, 200, 401),
     "answer_responses":                (401, 404, 404, 204, 404, 401),
     "pass_requests":                   (401, 204, 204, 204, 204, 401),

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useWatch, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { canAnswer } from '@/components/inbox/response-outcome';
 import { ActionBar, Button, ConfirmationSheet } from '@/components/ui';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useUnsavedChangesGuard } from '@/hooks/use-unsaved-changes-guard';
@@ -10,7 +9,12 @@ import { formatMoney, parseMoney } from '@/lib/money';
 import { toast } from '@/lib/toast';
 import { hasErrorStatus } from '@/services/api-error';
 import { toastError } from '@/services/error-messages';
-import { useAnswerResponses, type HostResponse, type InboxRequest } from '@/services/inbox';
+import {
+  useAnswerResponses,
+  type HostResponse,
+  type InboxRequest,
+  type PendingResponse,
+} from '@/services/inbox';
 import { haptics } from '@/theme';
 
 import {
@@ -26,6 +30,7 @@ interface AnswerBarProps {
   form: AnswerForm;
   entry: InboxRequest;
   responses: HostResponse[];
+  pendingResponses: PendingResponse[];
 }
 
 function toAnswer({ response, action, nightlyMinor }: DraftAnswer) {
@@ -34,13 +39,12 @@ function toAnswer({ response, action, nightlyMinor }: DraftAnswer) {
 }
 
 /** Validates the form, confirms its answers and sends them. */
-export function AnswerBar({ form, entry, responses }: AnswerBarProps) {
+export function AnswerBar({ form, entry, responses, pendingResponses }: AnswerBarProps) {
   const { t } = useTranslation('inbox');
   const isOnline = useIsOnline();
   const answerResponses = useAnswerResponses();
   const [draftAnswers, setDraftAnswers] = useState<DraftAnswer[]>([]);
   const [actions, prices] = useWatch({ control: form.control, name: ['actions', 'prices'] });
-  const pendingResponses = responses.filter(canAnswer);
   const chosenIds = pendingResponses.map(({ id }) => id).filter((id) => actions[id]);
   const { sheetProps } = useUnsavedChangesGuard(chosenIds.some((id) => actions[id] === 'counter'));
   const hasSeveralPlaces = entry.place_count > 1;
@@ -65,7 +69,7 @@ export function AnswerBar({ form, entry, responses }: AnswerBarProps) {
     // In a long list the row with the error can be off screen.
     const response = pendingResponses.find(({ id }) => errors.prices?.[id]);
     if (hasSeveralPlaces && response) {
-      toast.error(t('respond.checkPrice', { name: response.place.name }));
+      toast.error(t('respond.checkPrice', { name: response.place_name }));
     }
   }
 

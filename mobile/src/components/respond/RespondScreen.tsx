@@ -19,8 +19,10 @@ import {
 import {
   useHostResponses,
   useInboxRequest,
+  usePendingResponses,
   type HostResponsesQuery,
   type InboxRequest,
+  type PendingResponse,
 } from '@/services/inbox';
 import { flattenPages } from '@/services/pagination';
 import { invalidateResources } from '@/services/query-client';
@@ -48,17 +50,25 @@ function refreshInbox() {
 interface RespondFormProps {
   entry: InboxRequest;
   responsesQuery: HostResponsesQuery;
+  pendingResponses: PendingResponse[];
 }
 
-function RespondForm({ entry, responsesQuery }: RespondFormProps) {
+function RespondForm({ entry, responsesQuery, pendingResponses }: RespondFormProps) {
   const { t } = useTranslation('inbox');
   const { request } = entry;
   const responses = flattenPages(responsesQuery.data);
   const form = useForm({
     defaultValues: EMPTY_ANSWER_FORM,
-    resolver: zodResolver(createAnswerSchema(request, responses.filter(canAnswer))),
+    resolver: zodResolver(createAnswerSchema(request, pendingResponses)),
   });
-  const footer = <AnswerBar form={form} entry={entry} responses={responses} />;
+  const footer = (
+    <AnswerBar
+      form={form}
+      entry={entry}
+      responses={responses}
+      pendingResponses={pendingResponses}
+    />
+  );
   const overview = <RequestOverview entry={entry} responses={responses} />;
   const [firstResponse] = responses;
 
@@ -109,8 +119,8 @@ function RespondForm({ entry, responsesQuery }: RespondFormProps) {
               <OutcomeCard entry={entry} response={closingResponse} />
             )}
             {overview}
-            {entry.pending_count > 1 && (
-              <SharedAnswerCard form={form} entry={entry} responsesQuery={responsesQuery} />
+            {pendingResponses.length > 1 && (
+              <SharedAnswerCard form={form} request={request} responses={pendingResponses} />
             )}
             <SectionHeader title={t('respond.yourPlaces')} />
           </>
@@ -128,11 +138,19 @@ export function RespondScreen() {
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const entryQuery = useInboxRequest(requestId);
   const responsesQuery = useHostResponses(requestId);
+  const pendingQuery = usePendingResponses(requestId);
 
-  if (entryQuery.data && responsesQuery.data) {
-    return <RespondForm key={requestId} entry={entryQuery.data} responsesQuery={responsesQuery} />;
+  if (entryQuery.data && responsesQuery.data && pendingQuery.data) {
+    return (
+      <RespondForm
+        key={requestId}
+        entry={entryQuery.data}
+        responsesQuery={responsesQuery}
+        pendingResponses={pendingQuery.data}
+      />
+    );
   }
-  const missingQuery = entryQuery.data ? responsesQuery : entryQuery;
+  const missingQuery = [entryQuery, responsesQuery].find((query) => !query.data) ?? pendingQuery;
   return (
     <Screen header={<BackHeader title={t('respond.title')} />}>
       <QueryFallback

@@ -1,44 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { canAnswer } from '@/components/inbox/response-outcome';
-import { Card, Chip, ChipRow, MoneyField, Spinner, Text } from '@/components/ui';
-import { toastError } from '@/services/error-messages';
-import {
-  fetchAllResponses,
-  type AnswerAction,
-  type HostResponse,
-  type HostResponsesQuery,
-  type InboxRequest,
-} from '@/services/inbox';
-import { flattenPages } from '@/services/pagination';
+import { Card, Chip, ChipRow, MoneyField, Text } from '@/components/ui';
+import type { AnswerAction, PendingResponse } from '@/services/inbox';
+import type { RequestSummary } from '@/services/requests';
 
 import { ANSWER_ACTIONS, getRememberedPrice, type AnswerForm } from './answer-form';
 import { formatTypedTotal } from './CounterField';
 
 interface SharedAnswerCardProps {
   form: AnswerForm;
-  entry: InboxRequest;
-  responsesQuery: HostResponsesQuery;
+  request: RequestSummary;
+  responses: PendingResponse[];
 }
 
 /** Gives every pending place the same action, and optionally the same counter. */
-export function SharedAnswerCard({ form, entry, responsesQuery }: SharedAnswerCardProps) {
+export function SharedAnswerCard({ form, request, responses }: SharedAnswerCardProps) {
   const { t } = useTranslation('inbox');
-  const { request } = entry;
   const [sharedPrice, setSharedPrice] = useState('');
   const actions = useWatch({ control: form.control, name: 'actions' });
-  const loadedResponses = flattenPages(responsesQuery.data).filter(canAnswer);
-  const sharedAction = ANSWER_ACTIONS.find(
-    (action) =>
-      loadedResponses.length >= entry.pending_count &&
-      loadedResponses.every(({ id }) => actions[id] === action),
+  const sharedAction = ANSWER_ACTIONS.find((action) =>
+    responses.every(({ id }) => actions[id] === action),
   );
 
-  function fillForm(responses: HostResponse[], action: AnswerAction | null, price: string) {
+  function fillForm(action: AnswerAction | null, price: string) {
     const values = {
       actions: Object.fromEntries(responses.map(({ id }) => [id, action])),
       prices: Object.fromEntries(
@@ -49,27 +35,14 @@ export function SharedAnswerCard({ form, entry, responsesQuery }: SharedAnswerCa
     form.reset(values, { keepDefaultValues: true });
   }
 
-  const chooseForAll = useMutation({
-    mutationFn: async (action: AnswerAction | null) => {
-      const responses = await fetchAllResponses(responsesQuery);
-      fillForm(responses.filter(canAnswer), action, sharedPrice);
-    },
-    onError: toastError,
-  });
-
   function changeSharedPrice(price: string) {
     setSharedPrice(price);
-    fillForm(loadedResponses, 'counter', price);
+    fillForm('counter', price);
   }
 
   return (
     <Card className={`gap-1 ${sharedAction === 'counter' ? '' : 'pb-3'}`}>
-      <View className="flex-row items-center gap-2">
-        <Text variant="label" className="flex-1">
-          {t('respond.allPlaces', { count: entry.pending_count })}
-        </Text>
-        {chooseForAll.isPending && <Spinner />}
-      </View>
+      <Text variant="label">{t('respond.allPlaces', { count: responses.length })}</Text>
       <ChipRow wrap>
         {ANSWER_ACTIONS.map((action) => (
           <Chip
@@ -77,7 +50,7 @@ export function SharedAnswerCard({ form, entry, responsesQuery }: SharedAnswerCa
             role="checkbox"
             label={t(`respond.allActions.${action}`)}
             selected={action === sharedAction}
-            onPress={() => chooseForAll.mutate(action === sharedAction ? null : action)}
+            onPress={() => fillForm(action === sharedAction ? null : action, sharedPrice)}
           />
         ))}
       </ChipRow>

@@ -3,14 +3,14 @@ import { z } from 'zod';
 
 import { formatMoneyInput, parseMoney, type ParsedMoney } from '@/lib/money';
 import { i18n } from '@/locales/i18n';
-import type { AnswerAction, HostResponse } from '@/services/inbox';
+import type { AnswerAction, HostResponse, PendingResponse } from '@/services/inbox';
 import type { RequestSummary } from '@/services/requests';
 
 export const ANSWER_ACTIONS = ['accept', 'counter', 'pass'] as const;
 
 /** A valid answer that the host has not sent yet. */
 export interface DraftAnswer {
-  response: HostResponse;
+  response: PendingResponse;
   action: AnswerAction;
   /** The counter, or else the budget. */
   nightlyMinor: number;
@@ -41,14 +41,17 @@ function parseCounter(text: string, request: RequestSummary): ParsedMoney {
 }
 
 /** Returns the place's last counter as field text, unless it is not a valid counter here. */
-export function getRememberedPrice(response: HostResponse, request: RequestSummary): string {
+export function getRememberedPrice(
+  response: HostResponse | PendingResponse,
+  request: RequestSummary,
+): string {
   const amountMinor = response.last_counter_minor;
   if (amountMinor === null || amountMinor === request.budget_minor) return '';
   return formatMoneyInput(amountMinor, request);
 }
 
 /** The schema's output has an answer for each of `pendingResponses` that has an action. */
-export function createAnswerSchema(request: RequestSummary, pendingResponses: HostResponse[]) {
+export function createAnswerSchema(request: RequestSummary, pendingResponses: PendingResponse[]) {
   return fieldsSchema.transform(({ actions, prices }, context) =>
     pendingResponses.flatMap((response): DraftAnswer[] => {
       const action = actions[response.id];
@@ -69,7 +72,7 @@ export function groupAnswers(answers: DraftAnswer[]) {
   for (const { response, action, nightlyMinor } of answers) {
     const key = `${action}:${nightlyMinor}`;
     const group = groups.get(key) ?? { action, nightlyMinor, placeNames: [] };
-    group.placeNames.push(response.place.name);
+    group.placeNames.push(response.place_name);
     groups.set(key, group);
   }
   return [...groups.values()].sort(

@@ -135,11 +135,9 @@ def test_thread_list_holds_one_role(create_client, host, offer, role, expected_c
     assert len(threads) == expected_count
 
 
-def test_thread_list_takes_three_queries(
-    create_client, traveller, offer, django_assert_num_queries
-):
+def test_thread_list_takes_two_queries(create_client, traveller, offer, django_assert_num_queries):
     for response in PlaceResponseFactory.create_batch(5, request=offer.request):
         send_as_host(response)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         create_client(traveller).get("/threads")

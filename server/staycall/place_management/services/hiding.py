@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from staycall.core.database import lock_rows
 from staycall.places.models import Place, PlacePhoto
+from staycall.places.services import refresh_cover_photos
 from staycall.stay_requests.services.withdrawals import withdraw_after_place_change
 
 
@@ -19,6 +20,9 @@ def hide_place(*, place_id: UUID) -> None:
         withdraw_after_place_change(place_ids=[place_id])
 
 
+@transaction.atomic
 def hide_photo(*, photo_id: UUID) -> None:
     """Stop listing and serving a photo, to its host too. Its files stay as evidence."""
+    places = lock_rows(Place.objects.filter(photos=photo_id))
     PlacePhoto.objects.filter(id=photo_id, hidden_at=None).update(hidden_at=timezone.now())
+    refresh_cover_photos(place_ids=[place.id for place in places])

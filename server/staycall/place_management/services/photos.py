@@ -13,6 +13,7 @@ from staycall.core.errors import ConflictError, LimitExceededError
 from staycall.place_management.images import EncodedPhoto, encode_photo
 from staycall.place_management.selectors import get_own_place, lock_own_place
 from staycall.places.models import Place, PlacePhoto
+from staycall.places.services import refresh_cover_photos
 
 MAX_PHOTOS_PER_PLACE = 12
 
@@ -26,7 +27,9 @@ def add_photo(*, host: User, place_id: UUID, file: IO[bytes]) -> PlacePhoto:
         _require_room_for_photo(place)
         last_photo = place.photos.last()
         position = last_photo.position + 1 if last_photo else 0
-        return _store_photo(place, encoded_photo, position=position)
+        photo = _store_photo(place, encoded_photo, position=position)
+        refresh_cover_photos(place_ids=[place_id])
+        return photo
 
 
 @transaction.atomic
@@ -38,6 +41,7 @@ def reorder_photos(*, host: User, place_id: UUID, photo_ids: Sequence[UUID]) -> 
     for photo in photos:
         photo.position = photo_ids.index(photo.id)
     PlacePhoto.objects.bulk_update(photos, ["position"])
+    refresh_cover_photos(place_ids=[place_id])
 
 
 @transaction.atomic
@@ -45,6 +49,7 @@ def delete_photo(*, host: User, place_id: UUID, photo_id: UUID) -> None:
     photos = _filter_visible_photos(lock_own_place(host, place_id)).filter(id=photo_id)
     get_object_or_404(photos)
     erase_photos(photos)
+    refresh_cover_photos(place_ids=[place_id])
 
 
 def copy_photos(*, source: Place, target: Place) -> None:
@@ -53,6 +58,7 @@ def copy_photos(*, source: Place, target: Place) -> None:
         with photo.thumbnail.open() as thumbnail, photo.large.open() as large:
             encoded_photo = EncodedPhoto(thumbnail=thumbnail.read(), large=large.read())
         _store_photo(target, encoded_photo, position=photo.position)
+    refresh_cover_photos(place_ids=[target.id])
 
 
 def erase_photos(photos: QuerySet[PlacePhoto]) -> None:

@@ -25,12 +25,14 @@ from staycall.place_management.selectors import (
 from staycall.place_management.services.photos import copy_photos, erase_photos
 from staycall.places.models import BlockedDate, CalendarFeed, Place, PlacePhoto
 from staycall.places.services import refresh_blocked_date_ranges
+from staycall.stay_requests.services.sort_keys import schedule_sort_key_refresh
 from staycall.stay_requests.services.withdrawals import withdraw_after_place_change
 
 MAX_PLACES_PER_HOST = 1000
 
 PUBLIC_TEXT_FIELDS = {"name", "description"}
 PIN_FIELDS = {"lat", "lng"}
+SORT_KEY_FIELDS = {"place_type", "approximate_lat", "approximate_lng"}
 REACH_FIELDS = {*PIN_FIELDS, "max_guests", "active"}
 DUPLICATED_FIELDS = (
     "description",
@@ -109,6 +111,8 @@ def update_place(*, host: User, place_id: UUID, **changes: Any) -> Place:
 
         if changes.keys() & REACH_FIELDS:
             withdraw_after_place_change(place_ids=[place.id])
+        if changes.keys() & SORT_KEY_FIELDS:
+            schedule_sort_key_refresh(place_id=place.id)
         return place
 
 
@@ -155,6 +159,7 @@ def erase_places(*, place_ids: Collection[UUID]) -> None:
         address="",
         arrival_instructions="",
         description="",
+        cover_photo_id=None,
         idempotency_key=None,
     )
 

@@ -32,6 +32,10 @@ def add_photos(place, count):
     ]
 
 
+def get_cover_photo(client, place):
+    return client.get(f"/places/{place.id}").json()["cover_photo"]
+
+
 def list_photo_ids(client, place):
     return [photo["id"] for photo in client.get(f"/places/{place.id}").json()["photos"]]
 
@@ -87,6 +91,38 @@ def test_new_photo_comes_last_after_a_deletion(host_client, host, place):
     [third] = add_photos(place, 1)
 
     assert list_photo_ids(host_client, place) == [str(second.id), str(third.id)]
+
+
+def test_first_photo_becomes_the_cover(host_client, place):
+    first, _ = add_photos(place, 2)
+
+    assert get_cover_photo(host_client, place)["id"] == str(first.id)
+
+
+def test_deleting_the_cover_promotes_the_next_photo(host_client, host, place):
+    first, second = add_photos(place, 2)
+
+    delete_photo(host=host, place_id=place.id, photo_id=first.id)
+
+    assert get_cover_photo(host_client, place)["id"] == str(second.id)
+
+
+def test_hiding_the_only_photo_leaves_no_cover(host_client, place):
+    [photo] = add_photos(place, 1)
+
+    hide_photo(photo_id=photo.id)
+
+    assert get_cover_photo(host_client, place) is None
+
+
+def test_deleting_a_place_removes_the_cover_from_its_offers(host_client, create_client, place):
+    add_photos(place, 1)
+    offer = PlaceResponseFactory(place=place, state="accepted")
+
+    host_client.delete(f"/places/{place.id}")
+
+    body = create_client(offer.request.traveller).get(f"/responses/{offer.id}").json()
+    assert body["place"]["cover_photo"] is None
 
 
 def test_reordering_changes_the_cover(host_client, place):

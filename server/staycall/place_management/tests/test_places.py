@@ -165,10 +165,10 @@ def test_list_is_filtered_by_text_and_by_state(host_client, host, query, expecte
     assert [result["name"] for result in results] == [expected_name]
 
 
-def test_list_takes_two_queries(host_client, host, django_assert_num_queries):
+def test_list_takes_one_query(host_client, host, django_assert_num_queries):
     PlaceFactory.create_batch(25, host=host)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(1):
         host_client.get("/places")
 
 

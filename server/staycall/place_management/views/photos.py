@@ -61,7 +61,7 @@ class PhotoListView(AuthenticatedView):
         _validate_photo_size(file.size)
 
         photo = add_photo(host=request.user, place_id=id, file=file)
-        serializer = PhotoSerializer(photo, context={"request": request})
+        serializer = PhotoSerializer(photo.id, context={"request": request})
         return Response(serializer.data, status.HTTP_201_CREATED)
 
 

@@ -25,7 +25,6 @@ from staycall.place_management.services.places import (
     duplicate_place,
     update_place,
 )
-from staycall.places.selectors import load_cover_photos
 
 
 def render_place(
@@ -45,7 +44,6 @@ class PlaceListView(AuthenticatedView):
         """List the caller's own places, newest first."""
         filters = validate_input(PlaceListQuerySerializer, request.query_params)
         page = self.get_page(search_own_places(request.user, **filters))
-        load_cover_photos(page)
         return self.render_page(page, OwnPlaceSummarySerializer)
 
     @extend_schema(

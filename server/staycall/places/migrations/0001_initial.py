@@ -160,6 +160,7 @@ class Migration(migrations.Migration):
                         editable=False,
                     ),
                 ),
+                ("cover_photo_id", models.UUIDField(editable=False, null=True)),
                 (
                     "calendar_export_token",
                     models.UUIDField(

@@ -1,5 +1,6 @@
 import uuid
 
+import django.contrib.postgres.fields
 import django.db.models.deletion
 import django.db.models.expressions
 import django.db.models.functions.math
@@ -159,6 +160,24 @@ class Migration(migrations.Migration):
                 ("has_thread", models.BooleanField(db_default=False)),
                 ("responded_at", models.DateTimeField(blank=True, null=True)),
                 (
+                    "place_type",
+                    models.TextField(
+                        choices=[
+                            ("apartment", "Apartment"),
+                            ("house", "House"),
+                            ("private_room", "Private Room"),
+                            ("shared_room", "Shared Room"),
+                            ("hotel_room", "Hotel Room"),
+                            ("cabin", "Cabin"),
+                        ],
+                        editable=False,
+                        null=True,
+                    ),
+                ),
+                ("distance_cosine", models.FloatField(editable=False, null=True)),
+                ("rating_avg", models.FloatField(editable=False, null=True)),
+                ("rating_count", models.PositiveIntegerField(editable=False, null=True)),
+                (
                     "host",
                     models.ForeignKey(
                         db_constraint=False,
@@ -202,6 +221,32 @@ class Migration(migrations.Migration):
                         editable=False,
                         primary_key=True,
                         serialize=False,
+                    ),
+                ),
+                ("created_at", models.DateTimeField()),
+                ("expires_at", models.DateTimeField()),
+                ("check_in", models.DateField()),
+                ("budget_minor", models.PositiveBigIntegerField()),
+                ("currency", models.CharField(max_length=3)),
+                ("place_count", models.PositiveIntegerField(db_default=0)),
+                ("pending_count", models.PositiveIntegerField(db_default=0)),
+                ("offer_count", models.PositiveIntegerField(db_default=0)),
+                (
+                    "response_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(), db_default=[], size=None
+                    ),
+                ),
+                (
+                    "new_response_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(), db_default=[], size=None
+                    ),
+                ),
+                (
+                    "answered_response_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.UUIDField(), db_default=[], size=None
                     ),
                 ),
                 (
@@ -271,14 +316,6 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="placeresponse",
             index=models.Index(
-                condition=models.Q(("state", "pending")),
-                fields=["request", "host"],
-                name="response_pending_by_request",
-            ),
-        ),
-        migrations.AddIndex(
-            model_name="placeresponse",
-            index=models.Index(
                 condition=models.Q(("counter_minor__isnull", False)),
                 fields=["place", "-responded_at"],
                 name="response_counter_by_place",
@@ -288,6 +325,22 @@ class Migration(migrations.Migration):
             model_name="placeresponse",
             constraint=models.UniqueConstraint(
                 fields=("request", "host", "place"), name="response_unique_per_place"
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="placeresponse",
+            constraint=models.CheckConstraint(
+                condition=models.Q(
+                    models.Q(
+                        ("responded_at__isnull", False),
+                        ("has_thread", True),
+                        _connector="OR",
+                        _negated=True,
+                    ),
+                    ("place_type__isnull", False),
+                    _connector="OR",
+                ),
+                name="response_has_sort_keys_when_visible",
             ),
         ),
     ]

@@ -1,28 +1,30 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import chain
+from typing import Any
 from uuid import UUID
 
-from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import models
-from django.db.models import Case, Count, Exists, F, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, Subquery, When
 from django.utils import timezone
 
 from staycall.accounts.models import User
+from staycall.core.database import load_by_id
 from staycall.stay_requests.models import (
     OFFER_STATES,
+    InboxEntry,
     PlaceResponse,
     RequestState,
     ResponseState,
     StayRequest,
 )
-
-MAX_RESPONSES_PER_CARD = 10
-
-
-class InboxStatus(models.TextChoices):
-    """A request that only some of a host's places have answered has both statuses."""
-
-    NEW = "new"
-    ANSWERED = "answered"
+from staycall.stay_requests.selectors.summaries import (
+    LISTED_IDS_FIELDS,
+    STATE_RANK,
+    STATUS_FILTERS,
+    InboxStatus,
+    summarize_responses,
+)
 
 
 class InboxSort(models.TextChoices):
@@ -33,57 +35,38 @@ class InboxSort(models.TextChoices):
 
 @dataclass(frozen=True)
 class InboxCard:
-    """A request, with one host's first responses to it and the counts of all of them."""
-
-    request: StayRequest
+    entry: InboxEntry
     responses: list[PlaceResponse]
-    place_count: int
-    pending_count: int
-    offer_count: int
 
 
-_STATUS_FILTERS: dict[str | None, Q] = {
-    None: Q(),
-    InboxStatus.NEW: Q(state=ResponseState.PENDING),
-    InboxStatus.ANSWERED: Q(responded_at__isnull=False),
-}
-
-_ORDERINGS: dict[str, tuple[str, ...]] = {
-    InboxSort.NEWEST: ("-created_at", "-id"),
-    # Amounts are never converted, so each currency is sorted apart, the host's own first.
-    InboxSort.BUDGET: ("currency_rank", "currency", "-budget_minor", "id"),
-    InboxSort.CHECK_IN: ("check_in", "id"),
-}
-
-_STATE_RANK = Case(
-    When(state=ResponseState.BOOKED, then=0),
-    When(state=ResponseState.PENDING, then=1),
-    When(state__in=OFFER_STATES, then=2),
-    default=3,
-)
-
-
-def list_inbox_requests(
+def list_inbox_entries(
     host: User,
     *,
     status: str | None = None,
     place_id: UUID | None = None,
     sort: str = InboxSort.NEWEST,
-) -> QuerySet[StayRequest]:
+) -> QuerySet[InboxEntry]:
     """Return the open requests that reached `host`, or only the place `place_id`."""
-    responses = _filter_host_responses(host, place_id).filter(_STATUS_FILTERS[status])
-    return (
-        _filter_open_requests(host, responses)
-        .annotate(currency_rank=Case(When(currency=host.currency, then=0), default=1))
-        .select_related("traveller")
-        .order_by(*_ORDERINGS[sort])
-    )
+    entries = InboxEntry.objects.filter(host_id=host.id, expires_at__gt=timezone.now())
+    if place_id:
+        responses = _filter_host_responses(host, place_id).filter(STATUS_FILTERS[status])
+        entries = entries.filter(Exists(responses.filter(request=OuterRef("request"))))
+    elif status:
+        entries = entries.filter(~Q(**{LISTED_IDS_FIELDS[status]: []}))
+
+    if sort == InboxSort.BUDGET:
+        # Amounts are never converted, so each currency is sorted apart, the host's own first.
+        return entries.annotate(
+            currency_rank=Case(When(currency=host.currency, then=0), default=1)
+        ).order_by("currency_rank", "currency", "-budget_minor", "request_id")
+    if sort == InboxSort.CHECK_IN:
+        return entries.order_by("check_in", "request_id")
+    return entries.order_by("-created_at", "-request_id")
 
 
 def count_new_requests(host: User) -> int:
     """Return the number of open requests that wait for an answer from a place of `host`."""
-    responses = _filter_host_responses(host).filter(_STATUS_FILTERS[InboxStatus.NEW])
-    return _filter_open_requests(host, responses).count()
+    return list_inbox_entries(host, status=InboxStatus.NEW).count()
 
 
 def filter_received_requests(host: User) -> QuerySet[StayRequest]:
@@ -92,80 +75,72 @@ def filter_received_requests(host: User) -> QuerySet[StayRequest]:
     return StayRequest.objects.filter(Exists(responses))
 
 
-def build_inbox_cards(
-    host: User,
-    requests: list[StayRequest],
-    *,
-    status: str | None = None,
-    place_id: UUID | None = None,
-) -> list[InboxCard]:
-    """Return a card for each of `requests`, listing only responses that have `status`."""
-    rows = (
-        _filter_host_responses(host, place_id)
-        .filter(request__in=requests)
-        .alias(state_rank=_STATE_RANK)
-        .values("request_id")
-        .alias(
-            ids=ArrayAgg(
-                "id",
-                filter=_STATUS_FILTERS[status],
-                order_by=("-has_thread", "state_rank", "place_id"),
-                default=[],
-            )
-        )
-        .annotate(
-            listed_ids=F("ids")[:MAX_RESPONSES_PER_CARD],
-            place_count=Count("*"),
-            pending_count=Count("id", filter=Q(state=ResponseState.PENDING)),
-            offer_count=Count("id", filter=Q(state__in=OFFER_STATES)),
-        )
-    )
-    rows_by_request_id = {row["request_id"]: row for row in rows}
-    responses_by_id = PlaceResponse.objects.in_bulk(
-        [response_id for row in rows for response_id in row["listed_ids"]]
-    )
+def build_inbox_cards(entries: Sequence[InboxEntry], status: str | None = None) -> list[InboxCard]:
+    """Return a card for each of `entries`, listing the first responses that have `status`."""
+    listed_ids = [getattr(entry, LISTED_IDS_FIELDS[status]) for entry in entries]
+    responses_by_id = load_by_id(PlaceResponse.objects.all(), chain.from_iterable(listed_ids))
+    return [
+        _build_card(entry, [responses_by_id[response_id] for response_id in response_ids])
+        for entry, response_ids in zip(entries, listed_ids, strict=True)
+    ]
 
+
+def build_place_cards(
+    entries: Sequence[InboxEntry], *, host: User, place_id: UUID
+) -> list[InboxCard]:
+    """Return a card for each of `entries` that lists and counts only the place `place_id`."""
+    responses = _filter_host_responses(host, place_id).filter(
+        request_id__in=[entry.request_id for entry in entries]
+    )
+    responses_by_request_id = {response.request_id: response for response in responses}
     cards = []
-    for request in requests:
-        row = rows_by_request_id[request.id]
-        responses = [responses_by_id[response_id] for response_id in row["listed_ids"]]
-        for response in responses:
-            response.request = request
-        cards.append(
-            InboxCard(
-                request, responses, row["place_count"], row["pending_count"], row["offer_count"]
-            )
-        )
+    for entry in entries:
+        response = responses_by_request_id[entry.request_id]
+        entry.place_count = 1
+        entry.pending_count = int(response.state == ResponseState.PENDING)
+        entry.offer_count = int(response.state in OFFER_STATES)
+        cards.append(_build_card(entry, [response]))
     return cards
 
 
-def list_host_responses(host: User, request: StayRequest) -> QuerySet[PlaceResponse]:
+def build_request_card(host: User, request: StayRequest) -> InboxCard:
+    """Return the card of a request that reached `host`. A closed one has no stored entry."""
+    [summary] = summarize_responses(request.responses.filter(host=host))
+    entry = InboxEntry(**summary)
+    entry.request = request
+    return build_inbox_cards([entry])[0]
+
+
+def _build_card(entry: InboxEntry, responses: list[PlaceResponse]) -> InboxCard:
+    for response in responses:
+        response.request = entry.request
+    return InboxCard(entry, responses)
+
+
+def list_host_responses(host: User, request: StayRequest) -> QuerySet[Any]:
     """Return the responses of `host` to `request`, those that need attention first."""
     earlier_counters = PlaceResponse.objects.filter(
         place=OuterRef("place"), counter_minor__isnull=False, request__currency=request.currency
     ).order_by("-responded_at")
     return (
-        request.responses.filter(host=host)
+        request.responses.filter(host=host, place__host=host)
         .annotate(
-            state_rank=_STATE_RANK,
+            state_rank=STATE_RANK,
             place_name=F("place__name"),
-            booking_id=F("booking__id"),
             last_counter_minor=Subquery(earlier_counters.values("counter_minor")[:1]),
         )
         .order_by("state_rank", "place_name", "id")
     )
 
 
+def list_pending_responses(host: User, request: StayRequest) -> Sequence[Any]:
+    """Return a named tuple for each response to `request` that `host` can still answer."""
+    if request.current_state != RequestState.OPEN:
+        return []
+    responses = list_host_responses(host, request).filter(state=ResponseState.PENDING)
+    return list(responses.values_list("id", "place_name", "last_counter_minor", named=True))
+
+
 def _filter_host_responses(host: User, place_id: UUID | None = None) -> QuerySet[PlaceResponse]:
     responses = PlaceResponse.objects.filter(host=host)
     return responses if place_id is None else responses.filter(place=place_id)
-
-
-def _filter_open_requests(host: User, responses: QuerySet[PlaceResponse]) -> QuerySet[StayRequest]:
-    """Return the requests in the inbox of `host` that have one of `responses`."""
-    return StayRequest.objects.filter(
-        Exists(responses.filter(request=OuterRef("id"))),
-        inbox_entries__host=host,
-        state=RequestState.OPEN,
-        expires_at__gt=timezone.now(),
-    )

@@ -15,6 +15,7 @@ from staycall.stay_requests.models import (
     RequestState,
     ResponseState,
     StayRequest,
+    resolve_response_state,
 )
 
 
@@ -64,17 +65,15 @@ def count_responses(requests: Collection[StayRequest]) -> dict[UUID, ResponseCou
     requests_by_id = {request.id: request for request in requests}
     counts_by_id = {request.id: ResponseCounts() for request in requests}
     for request_id, state, count, answered_count, lowest_counter_minor in groups:
-        cheapest_response = PlaceResponse(
-            request=requests_by_id[request_id], state=state, counter_minor=lowest_counter_minor
-        )
-        counts_by_id[request_id].answered_count += answered_count
-        _add_group(counts_by_id[request_id], cheapest_response, count)
+        request, counts = requests_by_id[request_id], counts_by_id[request_id]
+        counts.answered_count += answered_count
+        total_minor = (lowest_counter_minor or request.budget_minor) * request.night_count
+        _add_group(counts, resolve_response_state(state, request), count, total_minor)
     return counts_by_id
 
 
-def _add_group(counts: ResponseCounts, cheapest_response: PlaceResponse, count: int) -> None:
-    """Add the `count` responses that share the state of `cheapest_response`."""
-    state = cheapest_response.current_state
+def _add_group(counts: ResponseCounts, state: str, count: int, total_minor: int) -> None:
+    """Add `count` responses in `state`, of which the cheapest costs `total_minor`."""
     match state:
         case ResponseState.PENDING:
             counts.question_count = count
@@ -87,5 +86,4 @@ def _add_group(counts: ResponseCounts, cheapest_response: PlaceResponse, count: 
         case ResponseState.DECLINED | ResponseState.WITHDRAWN:
             counts.closed_count += count
     if state in OFFER_STATES:
-        total_minor = cheapest_response.total_minor
         counts.best_total_minor = min(total_minor, counts.best_total_minor or total_minor)

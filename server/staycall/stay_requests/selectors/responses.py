@@ -1,11 +1,8 @@
 """Responses, as their traveller or host may read them."""
 
-import math
-from typing import Any
-
 from django.db import models
-from django.db.models import F, Q, QuerySet
-from django.db.models.functions import Coalesce, Cos, Radians, Sin
+from django.db.models import BigIntegerField, Q, QuerySet
+from django.db.models.functions import Coalesce
 
 from staycall.accounts.models import User
 from staycall.geo.distance import calculate_distance_km
@@ -54,22 +51,16 @@ def list_request_responses(
     if group:
         responses = responses.filter(state__in=_list_group_states(request, group))
     if place_type:
-        responses = responses.filter(place__place_type=place_type)
+        responses = responses.filter(place_type=place_type)
 
-    nightly_minor = Coalesce(
-        "counter_minor", request.budget_minor, output_field=models.BigIntegerField()
-    )
     match sort:
         case ResponseSort.PRICE:
-            return responses.annotate(price=nightly_minor).order_by("price", "id")
+            price = Coalesce("counter_minor", request.budget_minor, output_field=BigIntegerField())
+            return responses.annotate(price=price).order_by("price", "id")
         case ResponseSort.DISTANCE:
-            cosine = _build_approximate_distance_cosine(request)
-            return responses.annotate(cosine=cosine).order_by("-cosine", "id")
+            return responses.order_by("-distance_cosine", "id")
         case ResponseSort.RATING:
-            return responses.annotate(
-                rating=Coalesce("place__rating_avg", 0, output_field=models.DecimalField()),
-                review_count=F("place__rating_count"),
-            ).order_by("-rating", "-review_count", "id")
+            return responses.order_by("-rating_avg", "-rating_count", "id")
 
 
 def _list_group_states(request: StayRequest, group: ResponseGroup) -> tuple[ResponseState, ...]:
@@ -82,19 +73,6 @@ def _list_group_states(request: StayRequest, group: ResponseGroup) -> tuple[Resp
         ResponseGroup.PASSED: (ResponseState.PASSED,),
         ResponseGroup.CLOSED: closed_states if is_open else closed_states + OPEN_RESPONSE_STATES,
     }[group]
-
-
-def _build_approximate_distance_cosine(request: StayRequest) -> Any:
-    """Return the cosine of the angle from the pin to a place's approximate position.
-
-    Sorting by the exact position would disclose it.
-    """
-    pin_lat = math.radians(request.lat)
-    place_lat = Radians("place__approximate_lat")
-    lng_difference = Radians(F("place__approximate_lng") - request.lng)
-    return Sin(place_lat) * math.sin(pin_lat) + (
-        Cos(place_lat) * math.cos(pin_lat) * Cos(lng_difference)
-    )
 
 
 def calculate_traveller_distance_km(response: PlaceResponse) -> float:

@@ -4,11 +4,13 @@ from rest_framework import serializers
 
 from staycall.accounts.public_serializers import PublicUserSerializer
 from staycall.core.errors import FieldError
+from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import NightlyAmountField
 from staycall.places.public_serializers import PlaceReferenceSerializer
 from staycall.stay_requests.models import PlaceResponse
-from staycall.stay_requests.selectors.inbox import MAX_RESPONSES_PER_CARD, InboxSort, InboxStatus
+from staycall.stay_requests.selectors.inbox import InboxSort
 from staycall.stay_requests.selectors.responses import calculate_host_distance_km
+from staycall.stay_requests.selectors.summaries import MAX_RESPONSES_PER_CARD, InboxStatus
 from staycall.stay_requests.serializers.summaries import (
     RequestSummarySerializer,
     ResponseTermsSerializer,
@@ -17,6 +19,8 @@ from staycall.stay_requests.transitions import ResponseAction
 
 MAX_ANSWERS_PER_CALL = 1000
 MAX_PASSED_REQUESTS_PER_CALL = 200
+
+_LAST_COUNTER_HELP = "The place's latest counter in the request's currency."
 
 ANSWER_ACTIONS = [
     action.value for action in (ResponseAction.ACCEPT, ResponseAction.COUNTER, ResponseAction.PASS)
@@ -77,18 +81,24 @@ class InboxResponseSerializer(ResponseTermsSerializer):
 class HostResponseSerializer(InboxResponseSerializer):
     booking_id = serializers.UUIDField(allow_null=True)
     place_currency = serializers.CharField(source="place.currency")
-    last_counter_minor = serializers.IntegerField(
-        allow_null=True, help_text="The place's latest counter in the request's currency."
+    last_counter_minor = serializers.IntegerField(allow_null=True, help_text=_LAST_COUNTER_HELP)
+
+
+class PendingResponseSerializer(RowSerializer):
+    id = serializers.UUIDField()
+    place_name = serializers.CharField()
+    last_counter_minor = serializers.IntegerField(allow_null=True, help_text=_LAST_COUNTER_HELP)
+
+
+class InboxRequestSerializer(RowSerializer):
+    request_id = serializers.UUIDField(source="entry.request_id")
+    request = RequestSummarySerializer(source="entry.request")
+    traveller = PublicUserSerializer(source="entry.request.traveller")
+    place_count = serializers.IntegerField(
+        source="entry.place_count", help_text="The host's places that the request reached."
     )
-
-
-class InboxRequestSerializer(serializers.Serializer[Any]):
-    request_id = serializers.UUIDField(source="request.id")
-    request = RequestSummarySerializer()
-    traveller = PublicUserSerializer(source="request.traveller")
-    place_count = serializers.IntegerField(help_text="The host's places that the request reached.")
-    pending_count = serializers.IntegerField()
-    offer_count = serializers.IntegerField()
+    pending_count = serializers.IntegerField(source="entry.pending_count")
+    offer_count = serializers.IntegerField(source="entry.offer_count")
     responses = InboxResponseSerializer(
         many=True, help_text=f"The first {MAX_RESPONSES_PER_CARD}, those with messages first."
     )

@@ -95,8 +95,8 @@ class ResponseCountsSerializer(RowSerializer):
     received_offer_count = serializers.IntegerField(help_text="Offers made, open or not.")
     best_total_minor = serializers.IntegerField(allow_null=True)
 
-    def get_attribute(self, instance: StayRequest) -> Any:
-        return self.context["response_counts"][instance.id]
+    def to_representation(self, instance: StayRequest) -> dict[str, Any]:
+        return super().to_representation(self.context["response_counts"][instance.id])
 
 
 class RequestBookingSerializer(RowSerializer):
@@ -116,7 +116,7 @@ class StayRequestSerializer(RequestSummarySerializer):
     lng = serializers.FloatField()
     radius_km = serializers.IntegerField()
     reach_count = serializers.IntegerField()
-    counts = ResponseCountsSerializer()
+    counts = ResponseCountsSerializer(source="*")
     booking = RequestBookingSerializer(allow_null=True)
     allowed_actions = serializers.SerializerMethodField()
 

@@ -1,5 +1,4 @@
 from typing import Any
-from uuid import UUID
 
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
@@ -9,7 +8,7 @@ from staycall.accounts.public_serializers import PublicUserSerializer
 from staycall.core.serializers import NightlyAmountField
 from staycall.places.models import PlaceType
 from staycall.places.public_serializers import PlaceDetailSerializer, PlaceSummarySerializer
-from staycall.stay_requests.models import PlaceResponse, ResponseState
+from staycall.stay_requests.models import PlaceResponse
 from staycall.stay_requests.selectors.responses import (
     ResponseGroup,
     ResponseSort,
@@ -60,7 +59,7 @@ class ResponseDetailSerializer(ResponseTermsSerializer):
     host = PublicHostSerializer()
     traveller = PublicUserSerializer(source="request.traveller")
     distance_km = serializers.SerializerMethodField()
-    booking_id = serializers.SerializerMethodField()
+    booking_id = serializers.UUIDField(allow_null=True)
 
     @extend_schema_field(serializers.ChoiceField(Role.choices))
     def get_role(self, response: PlaceResponse) -> Role:
@@ -70,6 +69,3 @@ class ResponseDetailSerializer(ResponseTermsSerializer):
         if self.get_role(response) == Role.HOST:
             return calculate_host_distance_km(response)
         return calculate_traveller_distance_km(response)
-
-    def get_booking_id(self, response: PlaceResponse) -> UUID | None:
-        return response.booking.id if response.state == ResponseState.BOOKED else None

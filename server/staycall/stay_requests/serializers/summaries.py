@@ -1,5 +1,7 @@
 """Output that both sides of a request may see."""
 
+from collections.abc import Sequence
+
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -55,5 +57,6 @@ class ResponseTermsSerializer(RowSerializer):
     @extend_schema_field(
         serializers.ListField(child=serializers.ChoiceField(ResponseAction.choices))
     )
-    def get_allowed_actions(self, response: PlaceResponse) -> list[ResponseAction]:
-        return list_allowed_actions(response, response.get_role(self.context["request"].user))
+    def get_allowed_actions(self, response: PlaceResponse) -> Sequence[ResponseAction]:
+        role = response.get_role(self.context["request"].user)
+        return list_allowed_actions(response.current_state, role)

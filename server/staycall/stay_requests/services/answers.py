@@ -26,7 +26,9 @@ from staycall.stay_requests.models import (
     ResponseState,
     StayRequest,
 )
+from staycall.stay_requests.services.inbox_entries import refresh_inbox_entries
 from staycall.stay_requests.services.locks import lock_open_responses
+from staycall.stay_requests.services.sort_keys import SORT_KEYS
 from staycall.stay_requests.services.withdrawals import withdraw_responses
 from staycall.stay_requests.transitions import (
     TRANSITIONS,
@@ -61,6 +63,7 @@ def answer_responses(*, host: User, answers: Sequence[Answer]) -> list[PlaceResp
         raise PlaceUnavailableError
 
     _store_answers(locked_responses)
+    refresh_inbox_entries(response_ids=answers_by_id)
     publish_event(EventKind.RESPONSES_ANSWERED, response_ids=list(answers_by_id))
     return locked_responses
 
@@ -89,7 +92,7 @@ def _store_answers(responses: Sequence[PlaceResponse]) -> None:
         ids_by_answer[response.state, response.counter_minor].append(response.id)
     for (state, counter_minor), response_ids in ids_by_answer.items():
         PlaceResponse.objects.filter(id__in=response_ids).update(
-            state=state, counter_minor=counter_minor, responded_at=now
+            state=state, counter_minor=counter_minor, responded_at=now, **SORT_KEYS
         )
 
 
@@ -111,8 +114,9 @@ def pass_requests(*, host: User, request_ids: Collection[UUID]) -> int:
 def _pass_responses(response_ids: list[UUID]) -> None:
     if response_ids:
         PlaceResponse.objects.filter(id__in=response_ids).update(
-            state=ResponseState.PASSED, responded_at=timezone.now()
+            state=ResponseState.PASSED, responded_at=timezone.now(), **SORT_KEYS
         )
+        refresh_inbox_entries(response_ids=response_ids)
         publish_event(EventKind.RESPONSES_ANSWERED, response_ids=response_ids)
 
 
@@ -124,6 +128,7 @@ def decline_offer(*, traveller: User, response_id: UUID) -> PlaceResponse:
     response.state = ResponseState.DECLINED
     response.close_reason = CloseReason.DECLINED_BY_TRAVELLER
     response.save(update_fields=["state", "close_reason"])
+    refresh_inbox_entries(response_ids=[response.id])
     publish_event(EventKind.OFFER_DECLINED, response_id=response.id)
     return response
 
@@ -142,8 +147,8 @@ def close_responses_between(*, first_user_id: UUID, second_user_id: UUID) -> Non
     responses = PlaceResponse.objects.filter(
         id__in=lock_open_responses(PlaceResponse.objects.filter(between_users))
     )
+    InboxEntry.objects.filter(between_users).delete()
     for host_id in user_ids:
         pending_responses = responses.filter(host_id=host_id, state=ResponseState.PENDING)
         _pass_responses(list(pending_responses.values_list("id", flat=True)))
     withdraw_responses(responses, reason=CloseReason.PLACE_UNAVAILABLE)
-    InboxEntry.objects.filter(between_users).delete()

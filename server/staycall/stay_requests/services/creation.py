@@ -19,12 +19,13 @@ from staycall.outbox.models import EventKind
 from staycall.outbox.services import publish_event
 from staycall.stay_requests.matching import ReachCriteria, filter_matching_places
 from staycall.stay_requests.models import (
-    InboxEntry,
     PlaceResponse,
     RequestState,
     ResponseState,
     StayRequest,
 )
+from staycall.stay_requests.services.inbox_entries import insert_inbox_entries
+from staycall.stay_requests.services.sort_keys import SORT_KEYS
 from staycall.stay_requests.services.withdrawals import withdraw_unmatched_responses
 from staycall.stay_requests.stay_dates import validate_stay_dates
 
@@ -88,12 +89,13 @@ def _send_request(request: StayRequest) -> StayRequest:
     require_complete_profile(traveller)
     _enforce_request_limits(traveller)
 
+    request.save(force_insert=True)
     request.reach_count = fan_out_request(request)
     if request.reach_count == 0:
         raise ConflictError(
             "No place matches any more. Widen the distance or try other dates.", code="zero_reach"
         )
-    request.save(force_insert=True)
+    request.save(update_fields=["reach_count"])
     # The fan-out locks no place, so it can include one that a concurrent transaction is changing.
     transaction.on_commit(partial(withdraw_unmatched_responses, request_id=request.id), robust=True)
     publish_event(EventKind.REQUEST_CREATED, request_id=request.id)
@@ -114,14 +116,9 @@ def fan_out_request(request: StayRequest) -> int:
     responses = PlaceResponse.objects.filter(request_id=request.id)
     blocked_host_ids = get_blocked_user_ids(request.traveller_id)
     responses.filter(host_id__in=blocked_host_ids).update(
-        state=ResponseState.PASSED, responded_at=timezone.now()
+        state=ResponseState.PASSED, responded_at=timezone.now(), **SORT_KEYS
     )
-    insert_from_select(
-        InboxEntry,
-        responses.exclude(host_id__in=blocked_host_ids).distinct(),
-        request_id=Value(request.id),
-        host_id=F("host_id"),
-    )
+    insert_inbox_entries(request, responses.exclude(host_id__in=blocked_host_ids))
     return response_count
 
 

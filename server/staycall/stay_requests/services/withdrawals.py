@@ -22,6 +22,7 @@ from staycall.stay_requests.models import (
     ResponseState,
     StayRequest,
 )
+from staycall.stay_requests.services.inbox_entries import refresh_inbox_entries
 from staycall.stay_requests.services.locks import lock_open_responses
 
 
@@ -32,6 +33,7 @@ def withdraw_responses(responses: QuerySet[PlaceResponse], *, reason: CloseReaso
         PlaceResponse.objects.filter(id__in=response_ids).update(
             state=ResponseState.WITHDRAWN, close_reason=reason
         )
+        refresh_inbox_entries(response_ids=response_ids)
         publish_event(EventKind.RESPONSES_WITHDRAWN, response_ids=response_ids)
 
 

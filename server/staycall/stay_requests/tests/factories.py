@@ -1,6 +1,7 @@
 from datetime import date, timedelta
 
 import factory
+from django.db import transaction
 from django.utils import timezone
 
 from staycall.accounts.tests.factories import UserFactory
@@ -9,8 +10,15 @@ from staycall.geo.time_zones import get_start_of_day
 from staycall.places.models import BlockedDate
 from staycall.places.services import replace_blocked_dates
 from staycall.places.tests.factories import LISBON, PlaceFactory
-from staycall.stay_requests.models import InboxEntry, PlaceResponse, StayRequest
+from staycall.stay_requests.models import (
+    COPIED_REQUEST_FIELDS,
+    InboxEntry,
+    PlaceResponse,
+    StayRequest,
+)
 from staycall.stay_requests.services.creation import create_request
+from staycall.stay_requests.services.inbox_entries import refresh_inbox_entries
+from staycall.stay_requests.services.sort_keys import SORT_KEYS
 
 REACH_BODY = {
     **LISBON,
@@ -60,11 +68,20 @@ class PlaceResponseFactory(factory.django.DjangoModelFactory):
     responded_at = factory.LazyAttribute(
         lambda response: None if response.state == "pending" else timezone.now()
     )
+    place_type = factory.SelfAttribute("place.place_type")
+
+    @factory.post_generation
+    def sort_keys(self, create, extracted):
+        if create:
+            PlaceResponse.objects.filter(id=self.id).update(**SORT_KEYS)
 
     @factory.post_generation
     def inbox_entry(self, create, extracted):
-        if self.request.state == "open":
-            InboxEntry.objects.get_or_create(host=self.host, request=self.request)
+        if create and self.request.state == "open":
+            copies = {name: getattr(self.request, name) for name in COPIED_REQUEST_FIELDS}
+            InboxEntry.objects.get_or_create(copies, host=self.host, request=self.request)
+            with transaction.atomic():
+                refresh_inbox_entries(response_ids=[self.id])
 
 
 def create_place_at(distance_km, *, origin=LISBON, bearing_degrees=0, **fields):

@@ -1,9 +1,9 @@
 import pytest
-from django.utils import timezone
 
 from staycall.places.models import Place
 from staycall.places.tests.factories import LISBON, PlaceFactory
 from staycall.stay_requests.models import PlaceResponse
+from staycall.stay_requests.services.sort_keys import SORT_KEYS
 from staycall.stay_requests.tests.factories import PlaceResponseFactory, StayRequestFactory
 
 
@@ -106,7 +106,7 @@ def test_query_count_does_not_grow_with_the_offers(
     for _ in range(offer_count):
         create_offer("Flat")
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         get_page()
 
 
@@ -118,15 +118,10 @@ def test_paging_through_ties_returns_each_offer_once(
 ):
     places = Place.objects.bulk_create(PlaceFactory.build_batch(offer_count, host=host))
     PlaceResponse.objects.bulk_create(
-        PlaceResponse(
-            request=stay_request,
-            place=place,
-            host=host,
-            state="accepted",
-            responded_at=timezone.now(),
-        )
+        PlaceResponseFactory.build(request=stay_request, place=place, state="accepted")
         for place in places
     )
+    PlaceResponse.objects.update(**SORT_KEYS)
 
     page = get_page(sort=sort)
     ids = [offer["id"] for offer in page["results"]]

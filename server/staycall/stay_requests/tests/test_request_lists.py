@@ -67,5 +67,5 @@ def test_query_count_does_not_grow_with_the_requests(
     for _ in range(request_count):
         book_stay(traveller=traveller)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         traveller_client.get("/requests")

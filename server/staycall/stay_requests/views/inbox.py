@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Prefetch, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -9,19 +8,23 @@ from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.accounts.models import User
-from staycall.core.database import select_related_fields
+from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
+from staycall.core.database import load_related, select_related_fields
 from staycall.core.pagination import KeysetPagination
 from staycall.core.serializers import validate_input
 from staycall.messaging.selectors import get_unread_counts, list_threaded_ids
 from staycall.places.models import Place
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
-from staycall.places.selectors import load_cover_photos
-from staycall.stay_requests.models import PlaceResponse
+from staycall.stay_requests.models import StayRequest
 from staycall.stay_requests.selectors.inbox import (
+    InboxCard,
     build_inbox_cards,
+    build_place_cards,
+    build_request_card,
     filter_received_requests,
     list_host_responses,
-    list_inbox_requests,
+    list_inbox_entries,
+    list_pending_responses,
 )
 from staycall.stay_requests.serializers.inbox import (
     AnswerBatchInputSerializer,
@@ -30,6 +33,7 @@ from staycall.stay_requests.serializers.inbox import (
     InboxQuerySerializer,
     InboxRequestSerializer,
     PassBatchInputSerializer,
+    PendingResponseSerializer,
 )
 from staycall.stay_requests.services.answers import Answer, answer_responses, pass_requests
 from staycall.stay_requests.transitions import ResponseAction
@@ -37,15 +41,15 @@ from staycall.stay_requests.transitions import ResponseAction
 _PLACE_FIELDS = (*PLACE_REFERENCE_FIELDS, "lat", "lng", "currency")
 
 
-def _load_response_context(host: User, responses: list[PlaceResponse]) -> dict[str, Any]:
-    """Load the places of `responses`, and return the context that their serializer needs."""
-    prefetch_related_objects(responses, Prefetch("place", Place.objects.only(*_PLACE_FIELDS)))
-    load_cover_photos([response.place for response in responses])
+def _load_card_context(host: User, cards: list[InboxCard]) -> dict[str, Any]:
+    """Load the places on `cards`, and return the context that their serializer needs."""
+    responses = [response for card in cards for response in card.responses]
+    load_related(responses, "place", Place.objects.only(*_PLACE_FIELDS))
     return {"unread_counts": get_unread_counts(host, list_threaded_ids(responses))}
 
 
 class InboxPagination(KeysetPagination):
-    # Each result nests up to MAX_RESPONSES_PER_CARD responses, which dominate the response time.
+    # Each result nests up to MAX_RESPONSES_PER_CARD responses, which outweigh the request.
     page_size = 10
 
 
@@ -59,12 +63,15 @@ class InboxView(AuthenticatedView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the open requests that reached the caller's places, one result for each request."""
-        filters = validate_input(InboxQuerySerializer, request.query_params)
-        sort = filters.pop("sort")
-        page = self.get_page(list_inbox_requests(request.user, sort=sort, **filters))
-        cards = build_inbox_cards(request.user, page, **filters)
-        responses = [response for card in cards for response in card.responses]
-        context = _load_response_context(request.user, responses)
+        query = validate_input(InboxQuerySerializer, request.query_params)
+        entries = self.get_page(list_inbox_entries(request.user, **query))
+        requests = select_related_fields(StayRequest.objects.all(), traveller=PUBLIC_USER_FIELDS)
+        load_related(entries, "request", requests)
+        if place_id := query.get("place_id"):
+            cards = build_place_cards(entries, host=request.user, place_id=place_id)
+        else:
+            cards = build_inbox_cards(entries, query.get("status"))
+        context = _load_card_context(request.user, cards)
         return self.render_page(cards, InboxRequestSerializer, **context)
 
 
@@ -73,27 +80,33 @@ class InboxRequestView(AuthenticatedView):
     def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """Return a request that reached the caller, also after it has closed."""
         requests = filter_received_requests(request.user).select_related("traveller")
-        [card] = build_inbox_cards(request.user, [get_object_or_404(requests, id=request_id)])
-        context = {"request": request, **_load_response_context(request.user, card.responses)}
+        card = build_request_card(request.user, get_object_or_404(requests, id=request_id))
+        context = {"request": request, **_load_card_context(request.user, [card])}
         return Response(InboxRequestSerializer(card, context=context).data)
 
 
-class HostResponsePagination(KeysetPagination):
-    # "Select all" loads every page, and a host can have 1,000 places.
-    page_size = 100
-
-
 class HostResponseListView(AuthenticatedView):
-    pagination_class = HostResponsePagination
-
     @extend_schema(operation_id="list_host_responses", responses=HostResponseSerializer(many=True))
     def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
         """List the caller's responses to a request: booked, pending, offered, then closed."""
         stay_request = get_object_or_404(filter_received_requests(request.user), id=request_id)
         responses = list_host_responses(request.user, stay_request)
         page = self.get_page(select_related_fields(responses, place=_PLACE_FIELDS))
-        context = _load_response_context(request.user, page)
-        return self.render_page(page, HostResponseSerializer, **context)
+        unread_counts = get_unread_counts(request.user, list_threaded_ids(page))
+        return self.render_page(page, HostResponseSerializer, unread_counts=unread_counts)
+
+
+class PendingResponseListView(AuthenticatedView):
+    pagination_class = None
+
+    @extend_schema(
+        operation_id="list_pending_responses", responses=PendingResponseSerializer(many=True)
+    )
+    def get(self, request: AuthenticatedRequest, request_id: UUID) -> Response:
+        """List all of the caller's responses to a request that wait for an answer, by name."""
+        stay_request = get_object_or_404(filter_received_requests(request.user), id=request_id)
+        rows = list_pending_responses(request.user, stay_request)
+        return Response(PendingResponseSerializer(rows, many=True).data)
 
 
 class InboxPlaceListView(AuthenticatedView):

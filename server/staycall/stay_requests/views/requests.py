@@ -11,8 +11,7 @@ from staycall.bookings.models import Booking
 from staycall.core.database import select_related_fields
 from staycall.core.serializers import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key, validate_input
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
-from staycall.places.selectors import load_cover_photos
-from staycall.stay_requests.models import RequestState, StayRequest
+from staycall.stay_requests.models import StayRequest
 from staycall.stay_requests.selectors.requests import count_responses, list_requests_by_state
 from staycall.stay_requests.serializers.requests import (
     StayRequestInputSerializer,
@@ -25,9 +24,6 @@ from staycall.stay_requests.services.creation import create_request
 def _prefetch_bookings(stay_requests: list[StayRequest]) -> None:
     bookings = select_related_fields(Booking.objects.all(), place=PLACE_REFERENCE_FIELDS)
     prefetch_related_objects(stay_requests, Prefetch("booking", bookings))
-    load_cover_photos(
-        [request.booking.place for request in stay_requests if request.state == RequestState.BOOKED]
-    )
 
 
 class _RequestView(AuthenticatedView):

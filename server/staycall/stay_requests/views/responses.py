@@ -1,16 +1,15 @@
 from uuid import UUID
 
-from django.db.models import Prefetch, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
+from staycall.core.database import load_related
 from staycall.core.serializers import validate_input
 from staycall.messaging.selectors import get_unread_counts, list_threaded_ids
 from staycall.places.models import Place
 from staycall.places.public_serializers import PLACE_SUMMARY_FIELDS
-from staycall.places.selectors import load_cover_photos
 from staycall.stay_requests.models import StayRequest
 from staycall.stay_requests.selectors.responses import (
     filter_accessible_responses,
@@ -37,8 +36,7 @@ class RequestResponseListView(AuthenticatedView):
         query = validate_input(ResponseListQuerySerializer, request.query_params)
         stay_request = get_object_or_404(StayRequest, id=id, traveller=request.user)
         page = self.get_page(list_request_responses(stay_request, **query))
-        prefetch_related_objects(page, Prefetch("place", Place.objects.only(*PLACE_SUMMARY_FIELDS)))
-        load_cover_photos([response.place for response in page])
+        load_related(page, "place", Place.objects.only(*PLACE_SUMMARY_FIELDS))
         unread_counts = get_unread_counts(request.user, list_threaded_ids(page))
         return self.render_page(page, OfferSerializer, unread_counts=unread_counts)
 

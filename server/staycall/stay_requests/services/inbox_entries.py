@@ -1,0 +1,60 @@
+"""Keeps each InboxEntry equal to the summary of its responses."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from django.db.models import Count, Exists, F, OuterRef, QuerySet, Value
+
+from staycall.core.database import insert_from_select, lock_rows
+from staycall.stay_requests.models import (
+    COPIED_REQUEST_FIELDS,
+    InboxEntry,
+    PlaceResponse,
+    StayRequest,
+)
+from staycall.stay_requests.selectors.summaries import FirstResponseIds, summarize_responses
+
+
+def insert_inbox_entries(request: StayRequest, responses: QuerySet[PlaceResponse]) -> None:
+    """Insert an entry for each host of `responses`, which are all pending and have no thread."""
+    response_ids = FirstResponseIds(order_by="place_id")
+    insert_from_select(
+        InboxEntry,
+        responses.values("host_id").annotate(count=Count("*"), ids=response_ids),
+        request_id=Value(request.id),
+        host_id=F("host_id"),
+        place_count=F("count"),
+        pending_count=F("count"),
+        response_ids=F("ids"),
+        new_response_ids=F("ids"),
+        **{name: Value(getattr(request, name)) for name in COPIED_REQUEST_FIELDS},
+    )
+
+
+def refresh_inbox_entries(*, response_ids: Collection[UUID]) -> None:
+    """Call this after changing the state or `has_thread` of responses, with their locks held.
+
+    It reads the responses after it has locked their entries, so that of two concurrent callers the
+    later one sees both changes.
+    """
+    changed_responses = PlaceResponse.objects.filter(
+        id__in=response_ids, host=OuterRef("host"), request=OuterRef("request")
+    )
+    locked_entries = lock_rows(InboxEntry.objects.filter(Exists(changed_responses)))
+    entries = {entry.pk: entry for entry in locked_entries}
+    responses = PlaceResponse.objects.filter(
+        host_id__in={entry.host_id for entry in locked_entries},
+        request_id__in={entry.request_id for entry in locked_entries},
+    )
+    summaries = summarize_responses(responses)
+    for summary in summaries:
+        if entry := entries.get((summary["host_id"], summary["request_id"])):
+            for name, value in summary.items():
+                setattr(entry, name, value)
+    # `bulk_update` would build a CASE for each row and field.
+    InboxEntry.objects.bulk_create(
+        locked_entries,
+        update_conflicts=True,
+        unique_fields=["host", "request"],
+        update_fields=list(summaries.query.annotations),
+    )
