@@ -3004,8 +3004,6 @@ components:
           type: string
           format: uuid
           nullable: true
-        place_currency:
-          type: string
         last_counter_minor:
           type: integer
           nullable: true
@@ -3021,7 +3019,6 @@ components:
       - last_counter_minor
       - nightly_minor
       - place
-      - place_currency
       - place_id
       - request_id
       - responded_at
@@ -3056,6 +3053,10 @@ components:
           type: integer
         offer_count:
           type: integer
+        unread_count:
+          type: integer
+          readOnly: true
+          description: Of unlisted responses too.
         responses:
           type: array
           items:
@@ -3069,6 +3070,7 @@ components:
       - request_id
       - responses
       - traveller
+      - unread_count
     InboxResponse:
       type: object
       description: A response's state and price, in the currency of its request.
@@ -4018,6 +4020,8 @@ components:
           format: uuid
         place_name:
           type: string
+        place_currency:
+          type: string
         last_counter_minor:
           type: integer
           nullable: true
@@ -4025,6 +4029,7 @@ components:
       required:
       - id
       - last_counter_minor
+      - place_currency
       - place_name
     Photo:
       type: object

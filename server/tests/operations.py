@@ -54,12 +54,12 @@ def answer(choose):
         answer_responses(host=response.host, answers=answers)
 
 
-def answer_one(choose):
+def accept_one_response(choose):
     if response := _choose_row(choose, PlaceResponse.objects.filter(state="pending")):
         answer_responses(host=response.host, answers=[Answer(response.id, "accept")])
 
 
-def pass_all(choose):
+def pass_request(choose):
     if response := _choose_row(choose, PlaceResponse.objects.filter(state="pending")):
         pass_requests(host=response.host, request_ids=[response.request_id])
 
@@ -115,8 +115,8 @@ OPERATIONS = [
     *[send] * 3,
     *[answer] * 5,
     *[book] * 3,
-    answer_one,
-    pass_all,
+    accept_one_response,
+    pass_request,
     ask_question,
     decline,
     cancel_open_request,

@@ -12,7 +12,6 @@ export function buildHostResponse(
     request_id: 'request-1',
     place_id: placeId,
     place: { id: placeId, name: `Room ${roomNumber}`, place_type: 'hotel_room', cover_photo: null },
-    place_currency: 'EUR',
     state,
     close_reason: null,
     counter_minor: null,
@@ -35,6 +34,7 @@ export function listPendingResponses(responses: HostResponse[]): PendingResponse
     .map(({ id, place, last_counter_minor }) => ({
       id,
       place_name: place.name,
+      place_currency: 'EUR',
       last_counter_minor,
     }));
 }
@@ -74,6 +74,7 @@ export function buildInboxRequest({
     place_count: responses.length,
     pending_count: responses.filter(({ state }) => state === 'pending').length,
     offer_count: responses.filter(({ state }) => ['accepted', 'countered'].includes(state)).length,
+    unread_count: responses.reduce((sum, response) => sum + response.unread_count, 0),
     responses: responses.slice(0, 6),
   };
 }

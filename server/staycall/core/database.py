@@ -46,8 +46,9 @@ class DateRangeUnion(Aggregate):
 EMPTY_DATE_RANGES = Value("{}", output_field=DateMultiRangeField())
 
 
+@models.ForeignKey.register_lookup
 @models.UUIDField.register_lookup
-class InArray(models.Lookup[Any]):
+class AnyLookup(models.Lookup[Any]):
     """`id__any=ids` is `id__in=ids` with one array parameter, which is faster to compile."""
 
     lookup_name = "any"
@@ -89,7 +90,7 @@ def select_related_fields(
 def lock_rows(queryset: QuerySet[ModelT]) -> list[ModelT]:
     """Lock and return the rows of `queryset` in primary key order, which prevents deadlocks.
 
-    Across tables the order is users, requests, places, bookings, responses.
+    Across tables the order is users, requests, places, bookings, responses, inbox entries.
     """
     return list(order_for_locking(queryset))
 

@@ -35,6 +35,7 @@ class RowSerializer(serializers.Serializer[Any]):
 
     @cached_property
     def context(self) -> dict[str, Any]:
+        """DRF walks up to the root serializer on each access, and rows make several."""
         return super().context
 
     @cached_property

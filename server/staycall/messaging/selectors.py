@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, Prefetch, Q, QuerySet
+from django.db.models import Count, F, Prefetch, Q, QuerySet
 
 from staycall.accounts.models import Role, User
 from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
@@ -59,13 +59,21 @@ def get_unread_counts(user: User, response_ids: Collection[UUID]) -> dict[UUID, 
     """Map each of the user's `response_ids` that has unread messages to their number."""
     if not response_ids:
         return {}
-    return {
-        thread.response_id: count
-        for thread in Thread.objects.filter(response_id__in=response_ids)
-        if (
-            count := thread.count_unread(Role.HOST if thread.host_id == user.id else Role.TRAVELLER)
+    counts = {
+        thread.response_id: thread.count_unread(
+            Role.HOST if thread.host_id == user.id else Role.TRAVELLER
         )
+        for thread in Thread.objects.filter(response_id__in=response_ids)
     }
+    return {response_id: count for response_id, count in counts.items() if count}
+
+
+def list_host_unread_counts(responses: QuerySet[PlaceResponse]) -> list[tuple[UUID, UUID, int]]:
+    """Return the request id, id and unread count of the `responses` unread by their host."""
+    unread_responses = responses.annotate(
+        unread_count=F("thread__last_sequence") - F("thread__host_read_sequence")
+    ).filter(has_thread=True, unread_count__gt=0)
+    return list(unread_responses.values_list("request_id", "id", "unread_count"))
 
 
 def count_unread_threads(user: User) -> dict[Role, int]:

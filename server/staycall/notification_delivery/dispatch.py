@@ -6,6 +6,7 @@ from staycall.notification_delivery.handlers import bookings, messages, requests
 from staycall.notification_delivery.push.services import send_push
 from staycall.outbox.models import EventKind, OutboxEvent
 from staycall.outbox.services import process_event_once
+from staycall.stay_requests.services.sort_keys import refresh_sort_keys
 from staycall.stay_requests.services.withdrawals import withdraw_unmatched_responses
 
 HANDLERS: dict[str, Callable[[OutboxEvent], None]] = {
@@ -34,20 +35,21 @@ HANDLERS: dict[str, Callable[[OutboxEvent], None]] = {
 def dispatch_event(event_id: int) -> None:
     """Deliver the event unless it is delivered. After an exception the outbox retries it."""
     if event := OutboxEvent.objects.filter(id=event_id, delivered_at=None).first():
-        _recheck_responses(event)
+        _update_responses(event)
         process_event_once(event, HANDLERS[event.kind])
 
 
-def _recheck_responses(event: OutboxEvent) -> None:
-    """Repeat the recheck that follows the event's commit, in case its process died first.
+def _update_responses(event: OutboxEvent) -> None:
+    """Repeat the recheck that follows the event's commit, and refresh the copies of a place.
 
-    It has its own transaction, so that no response stays locked during the delivery.
+    Each step has its own transaction, so that no response stays locked during the delivery.
     """
     match event.kind:
         case EventKind.REQUEST_CREATED:
             withdraw_unmatched_responses(request_id=event.payload["request_id"])
         case EventKind.PLACES_CHANGED:
             withdraw_unmatched_responses(place_ids=event.payload["place_ids"])
+            refresh_sort_keys(place_ids=event.payload["place_ids"])
         case EventKind.BOOKING_CREATED:
             booking = Booking.objects.get(id=event.payload["booking_id"])
             withdraw_unmatched_responses(place_ids=[booking.place_id])

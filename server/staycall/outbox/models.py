@@ -16,7 +16,7 @@ class EventKind(models.TextChoices):
     RESPONSES_WITHDRAWN = "responses_withdrawn"
     # response_id
     OFFER_DECLINED = "offer_declined"
-    # place_ids. The places may have stopped matching open requests.
+    # place_ids. The places may have stopped matching open requests, or sort differently.
     PLACES_CHANGED = "places_changed"
     # booking_id
     BOOKING_CREATED = "booking_created"

@@ -23,6 +23,7 @@ PLACE_SUMMARY_FIELDS = (
 )
 
 
+# The instance is a photo's id, so that a cover needs no query. The fields describe the output.
 class PhotoSerializer(serializers.Serializer[Any]):
     id = serializers.UUIDField()
     thumbnail_url = serializers.URLField()

@@ -16,7 +16,6 @@ from staycall.outbox.services import publish_event
 from staycall.places.models import Place
 from staycall.reviews.models import Review, ReviewReminder, ReviewSubject
 from staycall.reviews.selectors import is_open_for_reviews
-from staycall.stay_requests.services.sort_keys import schedule_sort_key_refresh
 
 # How long before reviews close a side that has not written one is reminded.
 REMINDER_LEAD_TIME = timedelta(days=3)
@@ -119,7 +118,7 @@ def _update_rating(review: Review) -> None:
     if review.subject == ReviewSubject.PLACE:
         rated_rows = Place.objects.filter(id=review.place_id)
         counted_reviews = counted_reviews.filter(place=review.place_id)
-        schedule_sort_key_refresh(place_id=review.place_id)
+        publish_event(EventKind.PLACES_CHANGED, place_ids=[review.place_id])
     else:
         rated_rows = User.objects.filter(id=review.recipient_id)
         counted_reviews = counted_reviews.filter(recipient=review.recipient_id)

@@ -70,6 +70,11 @@ class StayRequest(PositionedModel):
         return RequestState(self.state)
 
     @property
+    def booking_if_booked(self) -> models.Model | None:
+        """`booking`, without a query for a request that has none."""
+        return self.booking if self.state == RequestState.BOOKED else None
+
+    @property
     def night_count(self) -> int:
         return (self.check_out - self.check_in).days
 

@@ -19,7 +19,7 @@ import { OutgoingRow } from './OutgoingRow';
 const FOLLOW_THRESHOLD = 0.3;
 
 // For this long after it loads, FlashList repeats its initial scroll, which would undo the user's.
-// The list stays off screen meanwhile.
+// Meanwhile the list is off screen, where it is measured but takes no touch.
 const INITIAL_SCROLL_DURATION_MS = 100;
 
 const CHAT_SCROLL_BEHAVIOR = {

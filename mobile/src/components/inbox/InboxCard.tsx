@@ -35,10 +35,9 @@ interface InboxCardProps extends EntryProps {
 function StatusBadge({ entry, status }: EntryProps) {
   const { t } = useTranslation('inbox');
   const [firstResponse] = entry.responses;
-  const unreadCount = entry.responses.reduce((sum, response) => sum + response.unread_count, 0);
 
-  if (unreadCount > 0) {
-    return <Badge tone="info" label={t('card.messages', { count: unreadCount })} />;
+  if (entry.unread_count > 0) {
+    return <Badge tone="info" label={t('card.messages', { count: entry.unread_count })} />;
   }
   if (status === 'new') return <Badge tone="accent" label={t('card.new')} />;
   if (entry.place_count > 1 && entry.offer_count > 0) {

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GuestRating } from '@/components/bookings/GuestRating';
-import { canAnswer } from '@/components/inbox/response-outcome';
 import { SafetySheet } from '@/components/safety/SafetySheet';
 import {
   Avatar,
@@ -28,17 +27,21 @@ import { formatDeadline } from '@/lib/instants';
 import { formatMoney } from '@/lib/money';
 import { formatParty } from '@/lib/party';
 import { formatDistance, joinDetails } from '@/lib/text';
-import type { HostResponse, InboxRequest } from '@/services/inbox';
+import type { HostResponse, InboxRequest, PendingResponse } from '@/services/inbox';
 
 // A longer amount would wrap at 320 points in the hero size.
 const MAX_HERO_AMOUNT_LENGTH = 9;
 
-interface RequestOverviewProps {
+interface BudgetCardProps {
   entry: InboxRequest;
   responses: HostResponse[];
 }
 
-function BudgetCard({ entry: { request, traveller }, responses }: RequestOverviewProps) {
+interface RequestOverviewProps extends BudgetCardProps {
+  pendingResponses: PendingResponse[];
+}
+
+function BudgetCard({ entry: { request, traveller }, responses }: BudgetCardProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const now = useNow();
   const isOpen = request.state === 'open';
@@ -131,12 +134,12 @@ function TravellerCard({ entry: { request, traveller } }: { entry: InboxRequest 
 }
 
 /** What the traveller asks for, who they are, and a warning when the currency is not the host's. */
-export function RequestOverview({ entry, responses }: RequestOverviewProps) {
+export function RequestOverview({ entry, responses, pendingResponses }: RequestOverviewProps) {
   const { t } = useTranslation('inbox');
   const { currency } = entry.request;
-  const placeCurrency = responses
-    .filter(canAnswer)
-    .find((response) => response.place_currency !== currency)?.place_currency;
+  const placeCurrency = pendingResponses.find(
+    (response) => response.place_currency !== currency,
+  )?.place_currency;
   return (
     <>
       <BudgetCard entry={entry} responses={responses} />

@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import type { HostResponse } from '@/services/inbox';
+import type { HostResponse, PendingResponse } from '@/services/inbox';
 import { buildErrorResponse, buildPage, mockApi, renderScreen, setOnline } from '@/testing';
 import { buildHostResponse, buildInboxRequest, listPendingResponses } from '@/testing/inbox';
 
@@ -19,8 +19,14 @@ function mockRequest(responses: HostResponse[], id = 'request-1') {
   });
 }
 
-async function renderRespond(responses = [buildHostResponse(1)]) {
+async function renderRespond(
+  responses = [buildHostResponse(1)],
+  lastPendingOverrides: Partial<PendingResponse> = {},
+) {
   mockRequest(responses);
+  const pendingResponses = listPendingResponses(responses);
+  Object.assign(pendingResponses.at(-1) ?? {}, lastPendingOverrides);
+  mockApi('get', '/inbox/request-1/pending-responses', pendingResponses);
   const calls = mockApi('post', '/inbox/answers');
   const view = renderScreen(<RespondScreen />, {
     route: 'respond/[requestId]',
@@ -113,8 +119,20 @@ describe('one place', () => {
     expect(getPathname()).toBe('/respond/request-2');
   });
 
+  it('leads on after an answer when only the pending list fails to refresh', async () => {
+    await renderRespond();
+    mockRequest([buildHostResponse(1, { state: 'accepted' })]);
+    mockApi('get', '/inbox/request-1/pending-responses', buildErrorResponse(429));
+
+    await press('radio', /^Accept/);
+    await press('button', 'Accept at €85');
+    await press('button', 'Send answer');
+
+    expect(await screen.findByRole('button', { name: 'Next request' })).toBeOnTheScreen();
+  });
+
   it('warns when the request is in another currency than the place', async () => {
-    await renderRespond([buildHostResponse(1, { place_currency: 'GBP' })]);
+    await renderRespond([buildHostResponse(1)], { place_currency: 'GBP' });
 
     expect(screen.getByText(/You price in GBP/)).toBeOnTheScreen();
   });
@@ -172,6 +190,14 @@ describe('several places', () => {
     await press('button', 'Review 2 answers');
 
     expect(await screen.findByText('Check the price for Room 2.')).toBeOnTheScreen();
+  });
+
+  it('warns about the currency of a place on a page that was not loaded', async () => {
+    const responses = Array.from({ length: 90 }, (_, index) => buildHostResponse(index + 1));
+
+    await renderRespond(responses, { place_currency: 'GBP' });
+
+    expect(screen.getByText(/You price in GBP/)).toBeOnTheScreen();
   });
 
   it('answers for all 359 places, including pages that were not loaded', async () => {

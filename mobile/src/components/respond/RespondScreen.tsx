@@ -50,13 +50,16 @@ function refreshInbox() {
 interface RespondFormProps {
   entry: InboxRequest;
   responsesQuery: HostResponsesQuery;
-  pendingResponses: PendingResponse[];
+  fetchedPendingResponses: PendingResponse[];
 }
 
-function RespondForm({ entry, responsesQuery, pendingResponses }: RespondFormProps) {
+function RespondForm({ entry, responsesQuery, fetchedPendingResponses }: RespondFormProps) {
   const { t } = useTranslation('inbox');
   const { request } = entry;
   const responses = flattenPages(responsesQuery.data);
+  // If only the pending list failed to refresh, the rows already show which ones have answered.
+  const answeredIds = new Set(responses.filter((row) => !canAnswer(row)).map(({ id }) => id));
+  const pendingResponses = fetchedPendingResponses.filter(({ id }) => !answeredIds.has(id));
   const form = useForm({
     defaultValues: EMPTY_ANSWER_FORM,
     resolver: zodResolver(createAnswerSchema(request, pendingResponses)),
@@ -69,7 +72,9 @@ function RespondForm({ entry, responsesQuery, pendingResponses }: RespondFormPro
       pendingResponses={pendingResponses}
     />
   );
-  const overview = <RequestOverview entry={entry} responses={responses} />;
+  const overview = (
+    <RequestOverview entry={entry} responses={responses} pendingResponses={pendingResponses} />
+  );
   const [firstResponse] = responses;
 
   if (entry.place_count === 1 && firstResponse) {
@@ -146,7 +151,7 @@ export function RespondScreen() {
         key={requestId}
         entry={entryQuery.data}
         responsesQuery={responsesQuery}
-        pendingResponses={pendingQuery.data}
+        fetchedPendingResponses={pendingQuery.data}
       />
     );
   }

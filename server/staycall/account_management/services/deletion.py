@@ -18,6 +18,7 @@ from staycall.place_management.selectors import filter_own_places
 from staycall.place_management.services.places import erase_places
 from staycall.stay_requests.models import RequestState, StayRequest
 from staycall.stay_requests.services.closing import close_user_activity
+from staycall.stay_requests.services.sort_keys import erase_distances
 
 DELETED_USER_NAME = "Deleted user"
 
@@ -47,6 +48,7 @@ def delete_account(*, user: User) -> None:
     StayRequest.objects.filter(traveller=user).update(
         note="", lat=Round("lat", precision=1), lng=Round("lng", precision=1)
     )
+    erase_distances(traveller=user)
     anonymize_messages(user=user)
     delete_notification_data(user=user)
     revoke_tokens(user)

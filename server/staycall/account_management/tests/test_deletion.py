@@ -89,6 +89,13 @@ def test_deletion_erases_the_notes_and_exact_pins_of_requests(traveller):
     assert (request.note, request.lat, request.lng) == ("", 38.7, -9.1)
 
 
+def test_deletion_erases_the_distances_from_the_pins(traveller, offer):
+    delete_account(user=traveller)
+
+    offer.refresh_from_db()
+    assert offer.distance_cosine == 0
+
+
 def test_deletion_erases_places_and_withdraws_their_offers(host):
     offer = PlaceResponseFactory(place=PlaceFactory(host=host), state="accepted")
 

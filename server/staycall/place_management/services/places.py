@@ -12,6 +12,8 @@ from staycall.accounts.models import User
 from staycall.core.errors import ConflictError, LimitExceededError
 from staycall.core.masking import mask_contacts
 from staycall.geo.pins import describe_pin
+from staycall.outbox.models import EventKind
+from staycall.outbox.services import publish_event
 from staycall.place_management.approximate_position import (
     PublishedSite,
     Site,
@@ -25,14 +27,13 @@ from staycall.place_management.selectors import (
 from staycall.place_management.services.photos import copy_photos, erase_photos
 from staycall.places.models import BlockedDate, CalendarFeed, Place, PlacePhoto
 from staycall.places.services import refresh_blocked_date_ranges
-from staycall.stay_requests.services.sort_keys import schedule_sort_key_refresh
 from staycall.stay_requests.services.withdrawals import withdraw_after_place_change
 
 MAX_PLACES_PER_HOST = 1000
 
 PUBLIC_TEXT_FIELDS = {"name", "description"}
 PIN_FIELDS = {"lat", "lng"}
-SORT_KEY_FIELDS = {"place_type", "approximate_lat", "approximate_lng"}
+OFFER_SORT_FIELDS = {"place_type", "approximate_lat", "approximate_lng"}
 REACH_FIELDS = {*PIN_FIELDS, "max_guests", "active"}
 DUPLICATED_FIELDS = (
     "description",
@@ -111,8 +112,8 @@ def update_place(*, host: User, place_id: UUID, **changes: Any) -> Place:
 
         if changes.keys() & REACH_FIELDS:
             withdraw_after_place_change(place_ids=[place.id])
-        if changes.keys() & SORT_KEY_FIELDS:
-            schedule_sort_key_refresh(place_id=place.id)
+        elif changes.keys() & OFFER_SORT_FIELDS:
+            publish_event(EventKind.PLACES_CHANGED, place_ids=[place.id])
         return place
 
 

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models import Case, Exists, F, OuterRef, Q, QuerySet, Subquery, Value, When
 from django.utils import timezone
 
 from staycall.accounts.models import User
@@ -35,8 +35,13 @@ class InboxSort(models.TextChoices):
 
 @dataclass(frozen=True)
 class InboxCard:
-    entry: InboxEntry
+    """A request, with one host's first responses to it and the counts of all of them."""
+
+    request: StayRequest
     responses: list[PlaceResponse]
+    place_count: int
+    pending_count: int
+    offer_count: int
 
 
 def list_inbox_entries(
@@ -49,16 +54,17 @@ def list_inbox_entries(
     """Return the open requests that reached `host`, or only the place `place_id`."""
     entries = InboxEntry.objects.filter(host_id=host.id, expires_at__gt=timezone.now())
     if place_id:
-        responses = _filter_host_responses(host, place_id).filter(STATUS_FILTERS[status])
+        responses = filter_host_responses(host, place_id, status)
         entries = entries.filter(Exists(responses.filter(request=OuterRef("request"))))
     elif status:
         entries = entries.filter(~Q(**{LISTED_IDS_FIELDS[status]: []}))
 
     if sort == InboxSort.BUDGET:
         # Amounts are never converted, so each currency is sorted apart, the host's own first.
-        return entries.annotate(
-            currency_rank=Case(When(currency=host.currency, then=0), default=1)
-        ).order_by("currency_rank", "currency", "-budget_minor", "request_id")
+        currency_rank = Case(When(currency=host.currency, then=Value("")), default="currency")
+        return entries.annotate(currency_rank=currency_rank).order_by(
+            "currency_rank", "-budget_minor", "request_id"
+        )
     if sort == InboxSort.CHECK_IN:
         return entries.order_by("check_in", "request_id")
     return entries.order_by("-created_at", "-request_id")
@@ -71,7 +77,7 @@ def count_new_requests(host: User) -> int:
 
 def filter_received_requests(host: User) -> QuerySet[StayRequest]:
     """Return the requests that reached `host`, open or closed."""
-    responses = _filter_host_responses(host).filter(request=OuterRef("id"))
+    responses = filter_host_responses(host).filter(request=OuterRef("id"))
     return StayRequest.objects.filter(Exists(responses))
 
 
@@ -89,17 +95,23 @@ def build_place_cards(
     entries: Sequence[InboxEntry], *, host: User, place_id: UUID
 ) -> list[InboxCard]:
     """Return a card for each of `entries` that lists and counts only the place `place_id`."""
-    responses = _filter_host_responses(host, place_id).filter(
+    responses = filter_host_responses(host, place_id).filter(
         request_id__in=[entry.request_id for entry in entries]
     )
     responses_by_request_id = {response.request_id: response for response in responses}
     cards = []
     for entry in entries:
         response = responses_by_request_id[entry.request_id]
-        entry.place_count = 1
-        entry.pending_count = int(response.state == ResponseState.PENDING)
-        entry.offer_count = int(response.state in OFFER_STATES)
-        cards.append(_build_card(entry, [response]))
+        response.request = entry.request
+        cards.append(
+            InboxCard(
+                entry.request,
+                [response],
+                place_count=1,
+                pending_count=int(response.state == ResponseState.PENDING),
+                offer_count=int(response.state in OFFER_STATES),
+            )
+        )
     return cards
 
 
@@ -114,7 +126,9 @@ def build_request_card(host: User, request: StayRequest) -> InboxCard:
 def _build_card(entry: InboxEntry, responses: list[PlaceResponse]) -> InboxCard:
     for response in responses:
         response.request = entry.request
-    return InboxCard(entry, responses)
+    return InboxCard(
+        entry.request, responses, entry.place_count, entry.pending_count, entry.offer_count
+    )
 
 
 def list_host_responses(host: User, request: StayRequest) -> QuerySet[Any]:
@@ -122,11 +136,13 @@ def list_host_responses(host: User, request: StayRequest) -> QuerySet[Any]:
     earlier_counters = PlaceResponse.objects.filter(
         place=OuterRef("place"), counter_minor__isnull=False, request__currency=request.currency
     ).order_by("-responded_at")
+    # With `place__host`, the join reads the places from one index range.
     return (
         request.responses.filter(host=host, place__host=host)
         .annotate(
             state_rank=STATE_RANK,
             place_name=F("place__name"),
+            place_currency=F("place__currency"),
             last_counter_minor=Subquery(earlier_counters.values("counter_minor")[:1]),
         )
         .order_by("state_rank", "place_name", "id")
@@ -138,9 +154,15 @@ def list_pending_responses(host: User, request: StayRequest) -> Sequence[Any]:
     if request.current_state != RequestState.OPEN:
         return []
     responses = list_host_responses(host, request).filter(state=ResponseState.PENDING)
-    return list(responses.values_list("id", "place_name", "last_counter_minor", named=True))
+    return list(
+        responses.values_list(
+            "id", "place_name", "place_currency", "last_counter_minor", named=True
+        )
+    )
 
 
-def _filter_host_responses(host: User, place_id: UUID | None = None) -> QuerySet[PlaceResponse]:
-    responses = PlaceResponse.objects.filter(host=host)
+def filter_host_responses(
+    host: User, place_id: UUID | None = None, status: str | None = None
+) -> QuerySet[PlaceResponse]:
+    responses = PlaceResponse.objects.filter(STATUS_FILTERS[status], host=host)
     return responses if place_id is None else responses.filter(place=place_id)

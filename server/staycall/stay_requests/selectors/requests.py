@@ -57,12 +57,12 @@ class ResponseCounts:
 
 def count_responses(requests: Collection[StayRequest]) -> dict[UUID, ResponseCounts]:
     """Return the counts by request id, in one query that reads no silent pending response."""
+    requests_by_id = {request.id: request for request in requests}
     groups = (
-        PlaceResponse.objects.filter(VISIBLE_TO_TRAVELLER, request__in=requests)
+        PlaceResponse.objects.filter(VISIBLE_TO_TRAVELLER, request_id__any=list(requests_by_id))
         .values_list("request_id", "state")
         .annotate(Count("state"), Count("responded_at"), Min("counter_minor"))
     )
-    requests_by_id = {request.id: request for request in requests}
     counts_by_id = {request.id: ResponseCounts() for request in requests}
     for request_id, state, count, answered_count, lowest_counter_minor in groups:
         request, counts = requests_by_id[request_id], counts_by_id[request_id]

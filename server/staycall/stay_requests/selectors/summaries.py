@@ -46,15 +46,20 @@ class FirstResponseIds(Func):
         super().__init__(ArrayAgg("id", **options))
 
 
+_CARD_ORDERING = ("-has_thread", STATE_RANK, "place_id")
+
+# The fields of InboxEntry that follow from its responses.
+SUMMARY_AGGREGATES = {
+    "place_count": Count("*"),
+    "pending_count": Count("id", filter=Q(state=ResponseState.PENDING)),
+    "offer_count": Count("id", filter=Q(state__in=OFFER_STATES)),
+    **{
+        field_name: FirstResponseIds(filter=STATUS_FILTERS[status], order_by=_CARD_ORDERING)
+        for status, field_name in LISTED_IDS_FIELDS.items()
+    },
+}
+
+
 def summarize_responses(responses: QuerySet[PlaceResponse]) -> QuerySet[Any, dict[str, Any]]:
-    """Return the fields of InboxEntry that follow from `responses`, for each host and request."""
-    ordering = ("-has_thread", STATE_RANK, "place_id")
-    return responses.values("host_id", "request_id").annotate(
-        place_count=Count("*"),
-        pending_count=Count("id", filter=Q(state=ResponseState.PENDING)),
-        offer_count=Count("id", filter=Q(state__in=OFFER_STATES)),
-        **{
-            field_name: FirstResponseIds(filter=STATUS_FILTERS[status], order_by=ordering)
-            for status, field_name in LISTED_IDS_FIELDS.items()
-        },
-    )
+    """Return the SUMMARY_AGGREGATES of `responses` for each host and request."""
+    return responses.values("host_id", "request_id").annotate(**SUMMARY_AGGREGATES)

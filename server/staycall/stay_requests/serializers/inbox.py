@@ -8,7 +8,7 @@ from staycall.core.row_serializer import RowSerializer
 from staycall.core.serializers import NightlyAmountField
 from staycall.places.public_serializers import PlaceReferenceSerializer
 from staycall.stay_requests.models import PlaceResponse
-from staycall.stay_requests.selectors.inbox import InboxSort
+from staycall.stay_requests.selectors.inbox import InboxCard, InboxSort
 from staycall.stay_requests.selectors.responses import calculate_host_distance_km
 from staycall.stay_requests.selectors.summaries import MAX_RESPONSES_PER_CARD, InboxStatus
 from staycall.stay_requests.serializers.summaries import (
@@ -80,25 +80,27 @@ class InboxResponseSerializer(ResponseTermsSerializer):
 
 class HostResponseSerializer(InboxResponseSerializer):
     booking_id = serializers.UUIDField(allow_null=True)
-    place_currency = serializers.CharField(source="place.currency")
     last_counter_minor = serializers.IntegerField(allow_null=True, help_text=_LAST_COUNTER_HELP)
 
 
 class PendingResponseSerializer(RowSerializer):
     id = serializers.UUIDField()
     place_name = serializers.CharField()
+    place_currency = serializers.CharField()
     last_counter_minor = serializers.IntegerField(allow_null=True, help_text=_LAST_COUNTER_HELP)
 
 
 class InboxRequestSerializer(RowSerializer):
-    request_id = serializers.UUIDField(source="entry.request_id")
-    request = RequestSummarySerializer(source="entry.request")
-    traveller = PublicUserSerializer(source="entry.request.traveller")
-    place_count = serializers.IntegerField(
-        source="entry.place_count", help_text="The host's places that the request reached."
-    )
-    pending_count = serializers.IntegerField(source="entry.pending_count")
-    offer_count = serializers.IntegerField(source="entry.offer_count")
+    request_id = serializers.UUIDField(source="request.id")
+    request = RequestSummarySerializer()
+    traveller = PublicUserSerializer(source="request.traveller")
+    place_count = serializers.IntegerField(help_text="The host's places that the request reached.")
+    pending_count = serializers.IntegerField()
+    offer_count = serializers.IntegerField()
+    unread_count = serializers.SerializerMethodField(help_text="Of unlisted responses too.")
     responses = InboxResponseSerializer(
         many=True, help_text=f"The first {MAX_RESPONSES_PER_CARD}, those with messages first."
     )
+
+    def get_unread_count(self, card: InboxCard) -> int:
+        return int(self.context["request_unread_counts"][card.request.id])

@@ -117,7 +117,7 @@ class StayRequestSerializer(RequestSummarySerializer):
     radius_km = serializers.IntegerField()
     reach_count = serializers.IntegerField()
     counts = ResponseCountsSerializer(source="*")
-    booking = RequestBookingSerializer(allow_null=True)
+    booking = RequestBookingSerializer(source="booking_if_booked", allow_null=True)
     allowed_actions = serializers.SerializerMethodField()
 
     @extend_schema_field(

@@ -1,5 +1,4 @@
 from datetime import date, timedelta
-from functools import partial
 
 from django.db import transaction
 from django.db.models import Count, F, Q, Value
@@ -97,7 +96,7 @@ def _send_request(request: StayRequest) -> StayRequest:
         )
     request.save(update_fields=["reach_count"])
     # The fan-out locks no place, so it can include one that a concurrent transaction is changing.
-    transaction.on_commit(partial(withdraw_unmatched_responses, request_id=request.id), robust=True)
+    transaction.on_commit(lambda: withdraw_unmatched_responses(request_id=request.id), robust=True)
     publish_event(EventKind.REQUEST_CREATED, request_id=request.id)
     return request
 

@@ -12,7 +12,11 @@ from staycall.stay_requests.models import (
     PlaceResponse,
     StayRequest,
 )
-from staycall.stay_requests.selectors.summaries import FirstResponseIds, summarize_responses
+from staycall.stay_requests.selectors.summaries import (
+    SUMMARY_AGGREGATES,
+    FirstResponseIds,
+    summarize_responses,
+)
 
 
 def insert_inbox_entries(request: StayRequest, responses: QuerySet[PlaceResponse]) -> None:
@@ -40,21 +44,19 @@ def refresh_inbox_entries(*, response_ids: Collection[UUID]) -> None:
     changed_responses = PlaceResponse.objects.filter(
         id__in=response_ids, host=OuterRef("host"), request=OuterRef("request")
     )
-    locked_entries = lock_rows(InboxEntry.objects.filter(Exists(changed_responses)))
-    entries = {entry.pk: entry for entry in locked_entries}
+    entries = lock_rows(InboxEntry.objects.filter(Exists(changed_responses)))
     responses = PlaceResponse.objects.filter(
-        host_id__in={entry.host_id for entry in locked_entries},
-        request_id__in={entry.request_id for entry in locked_entries},
+        host_id__in={entry.host_id for entry in entries},
+        request_id__in={entry.request_id for entry in entries},
     )
-    summaries = summarize_responses(responses)
-    for summary in summaries:
-        if entry := entries.get((summary["host_id"], summary["request_id"])):
-            for name, value in summary.items():
-                setattr(entry, name, value)
+    summaries = {(row["host_id"], row["request_id"]): row for row in summarize_responses(responses)}
+    for entry in entries:
+        for name in SUMMARY_AGGREGATES:
+            setattr(entry, name, summaries[entry.pk][name])
     # `bulk_update` would build a CASE for each row and field.
     InboxEntry.objects.bulk_create(
-        locked_entries,
+        entries,
         update_conflicts=True,
         unique_fields=["host", "request"],
-        update_fields=list(summaries.query.annotations),
+        update_fields=SUMMARY_AGGREGATES,
     )

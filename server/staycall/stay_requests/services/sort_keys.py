@@ -1,12 +1,13 @@
 """Stores on a response what its traveller sorts and filters by, so that a sort reads no place."""
 
-from functools import partial
+from collections.abc import Collection
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import F, FloatField, OuterRef, Subquery
 from django.db.models.functions import Coalesce, Cos, Radians, Sin
 
+from staycall.accounts.models import User
 from staycall.stay_requests.models import VISIBLE_TO_TRAVELLER, PlaceResponse
 from staycall.stay_requests.services.locks import lock_open_responses
 
@@ -28,14 +29,16 @@ SORT_KEYS = {
 }
 
 
-def schedule_sort_key_refresh(*, place_id: UUID) -> None:
-    """Call this in a transaction that changed a place's type, rating or approximate position."""
-    transaction.on_commit(partial(_refresh_sort_keys, place_id), robust=True)
-
-
 @transaction.atomic
-def _refresh_sort_keys(place_id: UUID) -> None:
-    # Locking the silent responses too waits for an answer that is copying the old values.
-    response_ids = lock_open_responses(PlaceResponse.objects.filter(place_id=place_id))
+def refresh_sort_keys(*, place_ids: Collection[UUID]) -> None:
+    """Update the open responses of places whose type, rating or position may have changed."""
+    # Locking the unanswered responses too waits for an answer that is copying the old values.
+    response_ids = lock_open_responses(PlaceResponse.objects.filter(place_id__in=place_ids))
     responses = PlaceResponse.objects.filter(VISIBLE_TO_TRAVELLER, id__in=response_ids)
     responses.update(**SORT_KEYS)
+
+
+def erase_distances(*, traveller: User) -> None:
+    """Erase the distances from the pins of `traveller`, of which three would locate a pin."""
+    responses = PlaceResponse.objects.filter(VISIBLE_TO_TRAVELLER, request__traveller=traveller)
+    responses.update(distance_cosine=0)

@@ -1,7 +1,6 @@
 """Withdraws the open responses of places that no longer match their requests."""
 
 from collections.abc import Collection
-from functools import partial
 from uuid import UUID
 
 from django.db import transaction
@@ -69,7 +68,7 @@ def _filter_unreached_responses(request_id: UUID) -> QuerySet[PlaceResponse]:
 
 
 def schedule_place_recheck(*, place_ids: Collection[UUID]) -> None:
-    transaction.on_commit(partial(withdraw_unmatched_responses, place_ids=place_ids), robust=True)
+    transaction.on_commit(lambda: withdraw_unmatched_responses(place_ids=place_ids), robust=True)
 
 
 def withdraw_after_place_change(*, place_ids: Collection[UUID]) -> None:

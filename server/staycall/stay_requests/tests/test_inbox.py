@@ -50,6 +50,22 @@ def test_a_card_lists_six_responses_with_the_unread_one_first(list_inbox, create
     assert [response["unread_count"] for response in entry["responses"]] == [1] + [0] * 5
 
 
+def test_a_card_counts_the_unread_messages_of_unlisted_responses(list_inbox, create_response):
+    request = StayRequestFactory()
+    for _ in range(7):
+        send_as_traveller(create_response(request=request, state="accepted"))
+
+    assert list_inbox()[0]["unread_count"] == 7
+
+
+def test_the_place_filter_counts_only_that_places_messages(list_inbox, create_response):
+    response = create_response(state="accepted")
+    send_as_traveller(response)
+    send_as_traveller(create_response(request=response.request, state="accepted"))
+
+    assert list_inbox(place_id=response.place_id)[0]["unread_count"] == 1
+
+
 def test_gives_a_rounded_distance(list_inbox, create_response):
     create_response(request__lat=LISBON["lat"] + 0.012)
 
@@ -210,7 +226,14 @@ def test_a_pending_response_has_its_places_name_and_last_counter(host_client, cr
 
     rows = host_client.get(f"/inbox/{response.request_id}/pending-responses").json()
 
-    assert rows == [{"id": str(response.id), "place_name": "Loft", "last_counter_minor": 9000}]
+    assert rows == [
+        {
+            "id": str(response.id),
+            "place_name": "Loft",
+            "place_currency": "EUR",
+            "last_counter_minor": 9000,
+        }
+    ]
 
 
 def test_an_unstored_expiry_leaves_no_pending_response(host_client, create_response, clock):

@@ -13,7 +13,7 @@ from staycall.reviews.tests.factories import review_guest, review_place
 from staycall.stay_requests.services.answers import Answer, answer_responses, pass_requests
 from staycall.stay_requests.tests.factories import create_place_at, send_request
 
-# The refresh runs after the commit.
+# The outbox runs the refresh after the commit.
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
@@ -34,21 +34,21 @@ def list_names(traveller_client, responses):
     return list_page
 
 
-def accept_all(responses):
+def accept_responses(responses):
     answers = [Answer(response.id, "accept") for response in responses]
     answer_responses(host=responses[0].host, answers=answers)
 
 
-def pass_all(responses):
+def pass_responses(responses):
     pass_requests(host=responses[0].host, request_ids=[responses[0].request_id])
 
 
-def ask_with_all(responses):
+def ask_questions(responses):
     for response in responses:
         send_message(sender=response.host, response_id=response.id, body="When do you arrive?")
 
 
-@pytest.mark.parametrize("make_visible", [accept_all, pass_all, ask_with_all])
+@pytest.mark.parametrize("make_visible", [accept_responses, pass_responses, ask_questions])
 def test_a_visible_response_sorts_by_distance(list_names, responses, make_visible):
     make_visible(responses)
 
@@ -56,7 +56,7 @@ def test_a_visible_response_sorts_by_distance(list_names, responses, make_visibl
 
 
 def test_filter_follows_a_change_of_type(list_names, responses, host):
-    accept_all(responses)
+    accept_responses(responses)
 
     update_place(host=host, place_id=responses[0].place_id, place_type="house")
 
@@ -64,7 +64,7 @@ def test_filter_follows_a_change_of_type(list_names, responses, host):
 
 
 def test_sort_follows_a_moved_pin(list_names, responses, host):
-    accept_all(responses)
+    accept_responses(responses)
 
     update_place(
         host=host, place_id=responses[0].place_id, lat=LISBON["lat"] + 0.04, lng=LISBON["lng"]
@@ -77,7 +77,7 @@ def test_sort_follows_a_moved_pin(list_names, responses, host):
 def test_sort_follows_a_published_review(list_names, responses, clock, index):
     place = responses[index].place
     booking = book_stay(place=place, check_in=date(2027, 6, 2), check_out=date(2027, 6, 4))
-    accept_all(responses)
+    accept_responses(responses)
     clock.shift(timedelta(days=4))
 
     review_place(booking)
@@ -88,7 +88,7 @@ def test_sort_follows_a_published_review(list_names, responses, clock, index):
 
 def test_an_answer_that_races_with_an_edit_gets_the_new_type(list_names, responses, host):
     run_while_blocked_by(
-        lambda: accept_all(responses),
+        lambda: accept_responses(responses),
         lambda: update_place(host=host, place_id=responses[0].place_id, place_type="house"),
     )
 

@@ -1,9 +1,13 @@
 from datetime import date
+from unittest.mock import patch
 
 import pytest
+from django.db import OperationalError
 
+from staycall.bookings.services import create_booking
 from staycall.places.models import Place
 from staycall.places.tests.factories import PlaceFactory
+from staycall.stay_requests.services import withdrawals
 from staycall.stay_requests.services.withdrawals import withdraw_unmatched_responses
 from staycall.stay_requests.tests.factories import (
     PlaceResponseFactory,
@@ -53,3 +57,21 @@ def test_a_change_that_the_fan_out_missed_is_caught_after_its_commit(
         block_nights(place, date(2027, 7, 10))
 
     assert request.responses.get().state == "withdrawn"
+
+
+@pytest.mark.django_db(transaction=True)
+def test_send_succeeds_when_the_recheck_after_its_commit_fails(traveller):
+    PlaceFactory()
+
+    with patch.object(withdrawals, "withdraw_responses", side_effect=OperationalError):
+        request = send_request(traveller)
+
+    assert request.reach_count == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_booking_succeeds_when_the_recheck_after_its_commit_fails(traveller, offer):
+    with patch.object(withdrawals, "withdraw_unmatched_responses", side_effect=OperationalError):
+        booking = create_booking(traveller=traveller, response_id=offer.id)
+
+    assert booking.state == "confirmed"

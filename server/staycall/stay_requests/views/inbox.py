@@ -1,3 +1,4 @@
+from collections import Counter
 from typing import Any
 from uuid import UUID
 
@@ -12,7 +13,11 @@ from staycall.accounts.public_serializers import PUBLIC_USER_FIELDS
 from staycall.core.database import load_related, select_related_fields
 from staycall.core.pagination import KeysetPagination
 from staycall.core.serializers import validate_input
-from staycall.messaging.selectors import get_unread_counts, list_threaded_ids
+from staycall.messaging.selectors import (
+    get_unread_counts,
+    list_host_unread_counts,
+    list_threaded_ids,
+)
 from staycall.places.models import Place
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
 from staycall.stay_requests.models import StayRequest
@@ -21,6 +26,7 @@ from staycall.stay_requests.selectors.inbox import (
     build_inbox_cards,
     build_place_cards,
     build_request_card,
+    filter_host_responses,
     filter_received_requests,
     list_host_responses,
     list_inbox_entries,
@@ -38,14 +44,28 @@ from staycall.stay_requests.serializers.inbox import (
 from staycall.stay_requests.services.answers import Answer, answer_responses, pass_requests
 from staycall.stay_requests.transitions import ResponseAction
 
-_PLACE_FIELDS = (*PLACE_REFERENCE_FIELDS, "lat", "lng", "currency")
+_PLACE_FIELDS = (*PLACE_REFERENCE_FIELDS, "lat", "lng")
 
 
-def _load_card_context(host: User, cards: list[InboxCard]) -> dict[str, Any]:
+def _load_card_context(
+    host: User, cards: list[InboxCard], place_id: UUID | None = None, status: str | None = None
+) -> dict[str, Any]:
     """Load the places on `cards`, and return the context that their serializer needs."""
     responses = [response for card in cards for response in card.responses]
     load_related(responses, "place", Place.objects.only(*_PLACE_FIELDS))
-    return {"unread_counts": get_unread_counts(host, list_threaded_ids(responses))}
+
+    unread_counts: dict[UUID, int] = {}
+    request_unread_counts = Counter[UUID]()
+    # A card lists the responses with a thread first, so a card without one has no messages.
+    request_ids = {response.request_id for response in responses if response.has_thread}
+    if request_ids:
+        all_responses = filter_host_responses(host, place_id, status).filter(
+            request__in=request_ids
+        )
+        for request_id, response_id, count in list_host_unread_counts(all_responses):
+            unread_counts[response_id] = count
+            request_unread_counts[request_id] += count
+    return {"unread_counts": unread_counts, "request_unread_counts": request_unread_counts}
 
 
 class InboxPagination(KeysetPagination):
@@ -71,7 +91,7 @@ class InboxView(AuthenticatedView):
             cards = build_place_cards(entries, host=request.user, place_id=place_id)
         else:
             cards = build_inbox_cards(entries, query.get("status"))
-        context = _load_card_context(request.user, cards)
+        context = _load_card_context(request.user, cards, place_id, query.get("status"))
         return self.render_page(cards, InboxRequestSerializer, **context)
 
 

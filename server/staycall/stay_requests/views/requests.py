@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.db.models import Prefetch, prefetch_related_objects
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
@@ -8,7 +7,6 @@ from rest_framework.response import Response
 
 from staycall.accounts.base_views import AuthenticatedRequest, AuthenticatedView
 from staycall.bookings.models import Booking
-from staycall.core.database import select_related_fields
 from staycall.core.serializers import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key, validate_input
 from staycall.places.public_serializers import PLACE_REFERENCE_FIELDS
 from staycall.stay_requests.models import StayRequest
@@ -20,10 +18,18 @@ from staycall.stay_requests.serializers.requests import (
 from staycall.stay_requests.services.closing import cancel_request
 from staycall.stay_requests.services.creation import create_request
 
+_BOOKING_FIELDS = ("request", "state", "completes_at", "nightly_minor", "total_minor")
 
-def _prefetch_bookings(stay_requests: list[StayRequest]) -> None:
-    bookings = select_related_fields(Booking.objects.all(), place=PLACE_REFERENCE_FIELDS)
-    prefetch_related_objects(stay_requests, Prefetch("booking", bookings))
+
+def _load_bookings(stay_requests: list[StayRequest]) -> None:
+    requests_by_id = {request.id: request for request in stay_requests}
+    bookings = (
+        Booking.objects.filter(request_id__any=list(requests_by_id))
+        .select_related("place")
+        .only(*_BOOKING_FIELDS, *(f"place__{name}" for name in PLACE_REFERENCE_FIELDS))
+    )
+    for booking in bookings:
+        requests_by_id[booking.request_id].booking = booking
 
 
 class _RequestView(AuthenticatedView):
@@ -37,7 +43,7 @@ class RequestListView(_RequestView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the user's requests: open, booked, expired, then cancelled."""
         page = self.get_page(list_requests_by_state(request.user))
-        _prefetch_bookings(page)
+        _load_bookings(page)
         return self.render_page(page, StayRequestSerializer, response_counts=count_responses(page))
 
     @extend_schema(
