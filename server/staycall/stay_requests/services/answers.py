@@ -113,7 +113,7 @@ def pass_requests(*, host: User, request_ids: Collection[UUID]) -> int:
 
 def _pass_responses(response_ids: list[UUID]) -> None:
     if response_ids:
-        PlaceResponse.objects.filter(id__in=response_ids).update(
+        PlaceResponse.objects.filter(id__any=response_ids).update(
             state=ResponseState.PASSED, responded_at=timezone.now(), **SORT_KEYS
         )
         refresh_inbox_entries(response_ids=response_ids)

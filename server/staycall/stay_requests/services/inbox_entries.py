@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, QuerySet, Value
+from django.db.models import Count, F, Q, QuerySet, Value
 
 from staycall.core.database import insert_from_select, lock_rows
 from staycall.stay_requests.models import (
@@ -38,17 +38,17 @@ def insert_inbox_entries(request: StayRequest, responses: QuerySet[PlaceResponse
 def refresh_inbox_entries(*, response_ids: Collection[UUID]) -> None:
     """Call this after changing the state or `has_thread` of responses, with their locks held.
 
-    It reads the responses after it has locked their entries, so that of two concurrent callers the
-    later one sees both changes.
+    The responses are all of one host or of one request. They are read after their entries are
+    locked, so that of two concurrent callers the later one sees both changes.
     """
-    changed_responses = PlaceResponse.objects.filter(
-        id__in=response_ids, host=OuterRef("host"), request=OuterRef("request")
+    changed_responses = PlaceResponse.objects.filter(id__any=list(response_ids))
+    keys = changed_responses.values_list("host_id", "request_id").distinct()
+    key_filter = Q(
+        host_id__in={host_id for host_id, _ in keys},
+        request_id__in={request_id for _, request_id in keys},
     )
-    entries = lock_rows(InboxEntry.objects.filter(Exists(changed_responses)))
-    responses = PlaceResponse.objects.filter(
-        host_id__in={entry.host_id for entry in entries},
-        request_id__in={entry.request_id for entry in entries},
-    )
+    entries = lock_rows(InboxEntry.objects.filter(key_filter))
+    responses = PlaceResponse.objects.filter(key_filter)
     summaries = {(row["host_id"], row["request_id"]): row for row in summarize_responses(responses)}
     for entry in entries:
         for name in SUMMARY_AGGREGATES:

@@ -8,24 +8,26 @@ from django.db.models import F, FloatField, OuterRef, Subquery
 from django.db.models.functions import Coalesce, Cos, Radians, Sin
 
 from staycall.accounts.models import User
+from staycall.places.models import Place
 from staycall.stay_requests.models import VISIBLE_TO_TRAVELLER, PlaceResponse
 from staycall.stay_requests.services.locks import lock_open_responses
 
 # Sorting by the exact position would disclose it.
 _LAT, _LNG = Radians("place__approximate_lat"), Radians("place__approximate_lng")
-_EXPRESSIONS = {
-    "place_type": F("place__place_type"),
-    "rating_avg": Coalesce("place__rating_avg", 0, output_field=FloatField()),
-    "rating_count": F("place__rating_count"),
-    "distance_cosine": Cos(_LAT) * Cos(_LNG) * F("request__unit_x")
+_DISTANCE_COSINE = (
+    Cos(_LAT) * Cos(_LNG) * F("request__unit_x")
     + Cos(_LAT) * Sin(_LNG) * F("request__unit_y")
-    + Sin(_LAT) * F("request__unit_z"),
-}
+    + Sin(_LAT) * F("request__unit_z")
+)
+_PLACE = Place.objects.filter(id=OuterRef("place_id"))
+_RESPONSE = PlaceResponse.objects.filter(id=OuterRef("id"))
 
 # The values to add to each UPDATE that makes responses visible to their traveller.
 SORT_KEYS = {
-    name: Subquery(PlaceResponse.objects.filter(id=OuterRef("id")).values(key=expression))
-    for name, expression in _EXPRESSIONS.items()
+    "place_type": Subquery(_PLACE.values("place_type")),
+    "rating_avg": Coalesce(Subquery(_PLACE.values("rating_avg")), 0, output_field=FloatField()),
+    "rating_count": Subquery(_PLACE.values("rating_count")),
+    "distance_cosine": Subquery(_RESPONSE.values(cosine=_DISTANCE_COSINE)),
 }
 
 
